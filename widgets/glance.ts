@@ -1,0 +1,44 @@
+import type { WidgetSnapshot } from '@/core/ports/widgets';
+
+export interface ProjectGlance {
+  name: string;
+  /** "1,250" */
+  count: string;
+  /** "Row 1,250" */
+  row: string;
+  /** "38%", or a dash for a project with no target. */
+  percent: string;
+  /** How much of the bar is filled, from 0 to 100. */
+  filled: number;
+  detail: string;
+  instruction: string;
+}
+
+/** What a widget says and opens. It holds no null, which iOS cannot store for a widget. */
+export interface Glance {
+  url: string;
+  /** What a screen reader says, and all that is shown when there is no project. */
+  label: string;
+  project?: ProjectGlance;
+}
+
+export function toGlance(snapshot: WidgetSnapshot | null): Glance {
+  if (!snapshot) return { url: 'hookrow://new', label: 'Start a project' };
+
+  const { projectId, name, row, percent, detail, instruction } = snapshot;
+  const count = row.toLocaleString('en-US');
+  const done = percent === null ? '' : `${percent}%`;
+  return {
+    url: `hookrow://project/${encodeURIComponent(projectId)}`,
+    label: [name, `row ${count}`, done, detail].filter(Boolean).join(', '),
+    project: {
+      name,
+      count,
+      row: `Row ${count}`,
+      percent: done || '—',
+      filled: percent ?? 0,
+      detail,
+      instruction,
+    },
+  };
+}
