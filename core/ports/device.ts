@@ -3,8 +3,17 @@ export type Unsubscribe = () => void;
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
+  multiSet(entries: [string, string][]): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+  /** Whether a write failed for lack of room. */
+  isFull(error: unknown): boolean;
+}
+
+/** Browser tabs share one storage, so only the tab that holds this lock may open it. */
+export interface TabLock {
+  /** Resolves once this tab holds the lock. `onBusy` is called first if it has to wait. */
+  acquire(onBusy: () => void): Promise<void>;
+  takeOver(): void;
 }
 
 export type Feel = 'tap' | 'rollover' | 'marker' | 'back' | 'refused';
