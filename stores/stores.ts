@@ -1,0 +1,89 @@
+import type { Observable } from '@legendapp/state';
+
+import type { Feel, Haptics, KeyValueStorage } from '@/core/ports/device';
+import type { Recognizer, Speaker } from '@/core/ports/voice';
+import type { Widgets } from '@/core/ports/widgets';
+
+import { createCounters, type Counters } from './counters';
+import { createCounting, type Counting } from './counting';
+import { createGlances, type Glances } from './glances';
+import { createLedger, type Clock, type Ledger } from './ledger';
+import { createPatternEditor, type PatternEditor } from './pattern';
+import { createProjects, type Projects } from './projects';
+import { createPrompts, type Prompts } from './prompts';
+import { createSettings, type Settings } from './settings';
+import { createSitting, type Sitting } from './sitting';
+import { openCupboard, type Cupboard } from './storage/cupboard';
+import { createShelves } from './storage/shelves';
+import { createAccount, type Account, type AccountAdapters } from './sync/account';
+import { createVoice, type Voice } from './voice/voice';
+import { feedWidgets } from './widgetFeed';
+
+export interface StoreAdapters extends AccountAdapters {
+  clock: Clock;
+  storage: KeyValueStorage;
+  haptics: Haptics;
+  recognizer: Recognizer;
+  speaker: Speaker;
+  widgets?: Widgets;
+}
+
+export interface Stores {
+  cupboard: Cupboard;
+  ledger: Ledger;
+  projects: Projects;
+  counting: Counting;
+  counters: Counters;
+  pattern: PatternEditor;
+  account: Account;
+  voice: Voice;
+  prompts: Prompts;
+  settings$: Observable<Settings>;
+  glances$: Observable<Glances>;
+  feel(feel: Feel): void;
+  sitting(projectId: string): Sitting;
+}
+
+export async function openStores(adapters: StoreAdapters): Promise<Stores> {
+  const { clock, haptics, widgets } = adapters;
+  const [cupboard, stored] = await Promise.all([
+    openCupboard(adapters.storage, clock.newId),
+    adapters.signIn.stored(),
+  ]);
+  const shelves = createShelves(cupboard, clock.newId);
+  const ledger = createLedger(cupboard, shelves, clock);
+  const prompts = createPrompts();
+  const account = createAccount(adapters, { cupboard, shelves, ledger, stored, onFailure: prompts.toast });
+  const settings$ = createSettings(cupboard);
+  const counting = createCounting(ledger);
+  const glances$ = createGlances(ledger);
+  const sittings = new Map<string, Sitting>();
+  if (widgets) feedWidgets(glances$, widgets);
+
+  const stores: Stores = {
+    cupboard,
+    ledger,
+    projects: createProjects(ledger),
+    counting,
+    counters: createCounters(ledger, counting),
+    pattern: createPatternEditor(ledger),
+    account,
+    voice: createVoice({
+      ...adapters,
+      language: () => settings$.voiceLang.peek(),
+      sayAloud: () => settings$.sayAloud.peek(),
+    }),
+    prompts,
+    settings$,
+    glances$,
+    feel(feel) {
+      if (settings$.haptics.peek()) haptics.play(feel);
+    },
+    sitting(projectId) {
+      const sitting = sittings.get(projectId) ?? createSitting(stores, projectId);
+      sittings.set(projectId, sitting);
+      return sitting;
+    },
+  };
+  return stores;
+}
