@@ -24,8 +24,8 @@ export interface Recognizer {
   pauseMs: number;
   /** Finds the language on the device, and may ask the person for the microphone. */
   prepare(language: VoiceLanguage): Promise<Readiness>;
-  /** True once the language is installed. False when the system took over and will not say when it is. */
-  download(language: VoiceLanguage): Promise<boolean>;
+  /** Resolves once the language is installed, or the system has taken the download over. */
+  download(language: VoiceLanguage): Promise<void>;
   start(locale: string): void;
   /** Closes the microphone and asks for a final result. */
   stop(): void;
@@ -36,6 +36,6 @@ export interface Recognizer {
 
 export interface Speaker {
   /** Settles when the text has been said. Callers allow for one that fails or never settles. */
-  speak(text: string, locale: string): Promise<void>;
+  speak(text: string, language: VoiceLanguage): Promise<void>;
   hush(): void;
 }
