@@ -9,7 +9,7 @@ import {
 
 import type { Widgets, WidgetSnapshot } from '@/core/ports/widgets';
 import { androidWidget } from '@/widgets/AndroidWidget';
-import { toGlance } from '@/widgets/glance';
+import { contentOf } from '@/widgets/content';
 
 const SMALL = 'TodaySmall';
 const MEDIUM = 'TodayMedium';
@@ -17,7 +17,7 @@ const MEDIUM = 'TodayMedium';
 const SNAPSHOT_KEY = 'widget-snapshot';
 
 function render(json: string, { widgetName, width, height }: WidgetInfo): WidgetRepresentation {
-  return androidWidget(toGlance(JSON.parse(json) as WidgetSnapshot | null), {
+  return androidWidget(contentOf(JSON.parse(json) as WidgetSnapshot | null), {
     width,
     height,
     fontScale: PixelRatio.getFontScale(),
@@ -28,7 +28,6 @@ function render(json: string, { widgetName, width, height }: WidgetInfo): Widget
 /** Call it at module level: Android runs the task with the app closed, when no component mounts. */
 export function createWidgets(): Widgets | undefined {
   let latest = '';
-  let drawn = '';
   let running = Promise.resolve();
   let waiting: Promise<void> | undefined;
 
@@ -40,15 +39,12 @@ export function createWidgets(): Widgets | undefined {
   async function draw(): Promise<void> {
     waiting = undefined;
     const json = latest;
-    if (json === drawn) return;
-    drawn = '';
     await Promise.all([
       AsyncStorage.setItem(SNAPSHOT_KEY, json),
       ...[SMALL, MEDIUM].map((widgetName) =>
         requestWidgetUpdate({ widgetName, renderWidget: (info) => render(json, info) }),
       ),
     ]);
-    drawn = json;
   }
 
   return {

@@ -4,7 +4,7 @@ import { FlexWidget, type WidgetRepresentation } from 'react-native-android-widg
 import { dark, light } from '@/constants/palette';
 
 import { AddBadge, Bar, LINE_HEIGHT, Well, Words, type Colors } from './androidParts';
-import type { Glance, ProjectGlance } from './glance';
+import type { WidgetContent, ProjectContent } from './content';
 
 /** The room that the launcher gave one widget, in dp, and the system's text size. */
 interface Slot {
@@ -15,7 +15,7 @@ interface Slot {
 }
 
 interface ProjectProps {
-  project: ProjectGlance;
+  project: ProjectContent;
   colors: Colors;
   width: number;
   height: number;
@@ -77,8 +77,16 @@ function FiguresAndInstruction(props: ProjectProps): JSX.Element {
   );
 }
 
-function Card({ glance, slot, colors }: { glance: Glance; slot: Slot; colors: Colors }): JSX.Element {
-  const { project, label, url } = glance;
+function Card({
+  content,
+  slot,
+  colors,
+}: {
+  content: WidgetContent;
+  slot: Slot;
+  colors: Colors;
+}): JSX.Element {
+  const { project, label, url } = content;
   const width = slot.width - 2 * PADDING;
   const height = slot.height - 2 * PADDING;
   // A widget cannot scroll, so its text follows the system's size only as far as there is room.
@@ -111,9 +119,9 @@ function Card({ glance, slot, colors }: { glance: Glance; slot: Slot; colors: Co
 }
 
 /** Both themes are drawn at once, so that the launcher can switch without waking the app. */
-export function androidWidget(glance: Glance, slot: Slot): WidgetRepresentation {
+export function androidWidget(content: WidgetContent, slot: Slot): WidgetRepresentation {
   return {
-    light: <Card glance={glance} slot={slot} colors={light as Colors} />,
-    dark: <Card glance={glance} slot={slot} colors={dark as Colors} />,
+    light: <Card content={content} slot={slot} colors={light as Colors} />,
+    dark: <Card content={content} slot={slot} colors={dark as Colors} />,
   };
 }

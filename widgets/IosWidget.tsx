@@ -15,6 +15,7 @@ import {
   monospacedDigit,
   multilineTextAlignment,
   padding,
+  progressViewStyle,
   shapes,
   tint,
   widgetURL,
@@ -24,10 +25,10 @@ import type { JSX } from 'react';
 
 import type { Palette } from '@/constants/palette';
 
-import type { Glance, ProjectGlance } from './glance';
+import type { WidgetContent, ProjectContent } from './content';
 
 interface IosWidgetProps {
-  glance?: Glance;
+  content?: WidgetContent;
   palettes?: Record<'light' | 'dark', Palette>;
 }
 
@@ -37,10 +38,13 @@ type Font = Parameters<typeof font>[0];
  * The directive turns this function into source text that runs in the widget extension. There it can
  * reach only its arguments and @expo/ui, so its parts are declared inside it and its colours are props.
  */
-export function IosWidget({ glance, palettes }: IosWidgetProps, environment: WidgetEnvironment): JSX.Element {
+export function IosWidget(
+  { content, palettes }: IosWidgetProps,
+  environment: WidgetEnvironment,
+): JSX.Element {
   'widget';
   // WidgetKit asks for its placeholder with no props.
-  if (!glance || !palettes) return <Text modifiers={[containerBackground('clear', 'widget')]}>Hookrow</Text>;
+  if (!content || !palettes) return <Text modifiers={[containerBackground('clear', 'widget')]}>Hookrow</Text>;
 
   const family = environment.widgetFamily;
   const colors = palettes[environment.colorScheme ?? 'light'];
@@ -61,9 +65,12 @@ export function IosWidget({ glance, palettes }: IosWidgetProps, environment: Wid
     </HStack>
   );
 
-  const bar = (project: ProjectGlance): JSX.Element => (
+  const bar = (project: ProjectContent): JSX.Element => (
     <HStack spacing={8}>
-      <ProgressView value={project.filled / 100} modifiers={[tint(ink(colors.accent))]} />
+      <ProgressView
+        value={project.filled / 100}
+        modifiers={[progressViewStyle('linear'), tint(ink(colors.accent))]}
+      />
       {figure(project.percent, { textStyle: 'caption', weight: 'bold' })}
     </HStack>
   );
@@ -80,9 +87,9 @@ export function IosWidget({ glance, palettes }: IosWidgetProps, environment: Wid
     </VStack>
   );
 
-  const instruction = family === 'systemMedium' ? glance.project?.instruction : '';
+  const instruction = family === 'systemMedium' ? content.project?.instruction : '';
 
-  const today = (project: ProjectGlance): JSX.Element => {
+  const today = (project: ProjectContent): JSX.Element => {
     switch (family) {
       case 'accessoryInline':
         return <Text>{`${project.row} · ${project.percent}`}</Text>;
@@ -144,11 +151,11 @@ export function IosWidget({ glance, palettes }: IosWidgetProps, environment: Wid
       modifiers={card.concat(
         dynamicTypeSize({ max: 'xxLarge' }),
         accessibilityElement('ignore'),
-        accessibilityLabel(instruction ? `${glance.label}. ${instruction}` : glance.label),
-        widgetURL(glance.url),
+        accessibilityLabel(instruction ? `${content.label}. ${instruction}` : content.label),
+        widgetURL(content.url),
       )}
     >
-      {glance.project ? today(glance.project) : invitation(glance.label)}
+      {content.project ? today(content.project) : invitation(content.label)}
     </ZStack>
   );
 }

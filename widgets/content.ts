@@ -1,6 +1,6 @@
 import type { WidgetSnapshot } from '@/core/ports/widgets';
 
-export interface ProjectGlance {
+export interface ProjectContent {
   name: string;
   /** "1,250" */
   count: string;
@@ -15,14 +15,14 @@ export interface ProjectGlance {
 }
 
 /** What a widget says and opens. It holds no null, which iOS cannot store for a widget. */
-export interface Glance {
+export interface WidgetContent {
   url: string;
   /** What a screen reader says, and all that is shown when there is no project. */
   label: string;
-  project?: ProjectGlance;
+  project?: ProjectContent;
 }
 
-export function toGlance(snapshot: WidgetSnapshot | null): Glance {
+export function contentOf(snapshot: WidgetSnapshot | null): WidgetContent {
   if (!snapshot) return { url: 'hookrow://new', label: 'Start a project' };
 
   const { projectId, name, row, percent, detail, instruction } = snapshot;
