@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type ServerResponse } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { pino } from 'pino';
 
 import { createAccounts } from './accounts';
@@ -31,6 +32,10 @@ export async function serve(settings: Settings, additions: Additions = {}): Prom
     log,
   };
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(services, settings, additions));
+  const inHand = new Set<ServerResponse>();
+  server.on('request', (_request, response) =>
+    inHand.add(response.on('close', () => inHand.delete(response))),
+  );
   const signalled = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 
   await blaming('PORT or HOST cannot be used', () =>
@@ -39,12 +44,12 @@ export async function serve(settings: Settings, additions: Additions = {}): Prom
   log.info({ host: settings.HOST, port: settings.PORT, url: settings.PUBLIC_URL }, 'listening');
 
   await signalled;
-  server.close();
+  const closed = once(server.close(), 'close');
+  const answered = Promise.all([...inHand].map((response) => once(response, 'close')));
   heldPulls.close();
-  // `close` ends only the connections that are idle now, and not those that become so once answered.
-  setInterval(() => server.closeIdleConnections(), 20).unref();
-  setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
-  await once(server, 'close');
+  await Promise.race([answered, sleep(SHUTDOWN_GRACE_MS, null, { ref: false })]);
+  server.closeAllConnections();
+  await closed;
   db.close();
   log.info('stopped');
 }

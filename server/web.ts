@@ -1,6 +1,6 @@
 import { Router, static as serveFiles, type RequestHandler } from 'express';
 import helmet from 'helmet';
-import { extname, join } from 'node:path';
+import { join } from 'node:path';
 
 /** Expo puts a hash of its contents in the name of every file in these. */
 const HASHED_FOLDERS = ['/_expo', '/assets'];
@@ -13,7 +13,7 @@ export function webApp(folder: string): Router {
   return router
     .use((request, _response, next) => {
       // A screen's address gets the app. A missing file does not, or a browser would run the page as a script.
-      if (!extname(request.path)) request.url = '/index.html';
+      if (!request.path.includes('.')) request.url = '/index.html';
       next();
     })
     .use(serveFiles(folder, { setHeaders: (response) => response.setHeader('Cache-Control', 'no-cache') }));

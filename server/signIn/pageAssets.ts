@@ -25,7 +25,7 @@ ${Object.keys(FONTS).map(fontFace).join('\n')}
 body { background: var(--page); color: var(--body); font: 1rem/1.45 Figtree, system-ui, sans-serif }
 main { max-width: 27.5rem; margin: 0 auto; padding: clamp(20px, 7vh, 96px) 20px 32px; overflow-wrap: anywhere }
 header { display: flex; align-items: center; gap: 12px; font-size: 1.125rem; font-weight: 700 }
-svg { flex: none; width: 46px; height: 46px; padding: 12px; border-radius: 14px; background: var(--accent); fill: var(--onAccent) }
+img { width: 46px; height: 46px; border-radius: 12px; background: ${light.accent} }
 h1 { margin: 24px 0 8px; font-size: 1.75rem; line-height: 1.2 }
 p { color: var(--secondary) }
 strong { color: var(--body) }
@@ -61,7 +61,8 @@ addEventListener('submit', (event) => {
 export function pageAssets(): Router {
   const router = Router()
     .get('/auth/page.css', (_request, response) => response.type('css').send(STYLES))
-    .get('/auth/page.js', (_request, response) => response.type('js').send(SCRIPT));
+    .get('/auth/page.js', (_request, response) => response.type('js').send(SCRIPT))
+    .get('/auth/mark.svg', (_request, response) => response.sendFile('mark.svg', { root: 'assets/images' }));
   for (const [weight, file] of Object.entries(FONTS)) {
     router.get(`/auth/figtree-${weight}.ttf`, (_request, response) =>
       response.sendFile(file, { maxAge: '30d', dotfiles: 'allow' }),

@@ -1,7 +1,3 @@
-import type { IconDefinition } from '@fortawesome/free-solid-svg-icons';
-import { faCloud } from '@fortawesome/free-solid-svg-icons/faCloud';
-import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
-import { faLinkSlash } from '@fortawesome/free-solid-svg-icons/faLinkSlash';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
 import { CODE_MINUTES } from './codes';
@@ -19,7 +15,7 @@ interface FormProps {
 
 export function EmailPage({ links, email, error, hasCode }: FormProps & { hasCode: boolean }): ReactElement {
   return (
-    <Page icon={faCloud} title="Sign in to sync">
+    <Page title="Sign in to sync">
       <p>Pick up on the right row on any of your devices. We’ll email you a six-digit code.</p>
       <form method="post" action={links.email} noValidate>
         <Field
@@ -45,7 +41,7 @@ export function EmailPage({ links, email, error, hasCode }: FormProps & { hasCod
 export function CodePage(props: FormProps & { code?: string; isResent: boolean }): ReactElement {
   const { links, email, error, code, isResent } = props;
   return (
-    <Page icon={faEnvelope} title="Check your email">
+    <Page title="Check your email">
       <p>
         We sent {isResent ? 'a new code' : 'a code'} to <strong>{email}</strong>. It works for {CODE_MINUTES}{' '}
         minutes{isResent && ', and replaces the last one'}.
@@ -73,23 +69,14 @@ export function CodePage(props: FormProps & { code?: string; isResent: boolean }
 
 export function ProblemPage({ cause }: { cause: string }): ReactElement {
   return (
-    <Page icon={faLinkSlash} title="This link didn’t work">
+    <Page title="This link didn’t work">
       <p>Go back to Hookrow and choose Sign in again. Your projects are safe on your device.</p>
       <p className="well">{cause}</p>
     </Page>
   );
 }
 
-function Page({
-  icon,
-  title,
-  children,
-}: {
-  icon: IconDefinition;
-  title: string;
-  children: ReactNode;
-}): ReactElement {
-  const [width, height, , , path] = icon.icon;
+function Page({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <html lang="en">
       <head>
@@ -102,9 +89,7 @@ function Page({
       <body>
         <main>
           <header>
-            <svg viewBox={`0 0 ${width} ${height}`} aria-hidden>
-              <path d={String(path)} />
-            </svg>
+            <img src="/auth/mark.svg" alt="" />
             Hookrow
           </header>
           <h1>{title}</h1>
