@@ -70,7 +70,7 @@ export function createSignIn(serverUrl: string): SignIn {
   };
 }
 
-function loadAccount(): Promise<typeof import('./account')> {
+export function loadAccount(): Promise<typeof import('./account')> {
   return import('./account').catch(() => Promise.reject(new SyncFailure('offline')));
 }
 

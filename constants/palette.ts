@@ -8,6 +8,8 @@ export const light = {
   accent: latte.mauve.hex,
   onAccent: '#ffffff',
   accentText: '#7531ce',
+  /** The accent, thinned over a card. */
+  tint: '#e7d7fc',
   page: latte.base.hex,
   sidebar: latte.mantle.hex,
   card: '#ffffff',
@@ -24,6 +26,7 @@ export const dark: Palette = {
   accent: mocha.mauve.hex,
   onAccent: mocha.crust.hex,
   accentText: mocha.mauve.hex,
+  tint: '#48435f',
   page: mocha.base.hex,
   sidebar: mocha.mantle.hex,
   card: mocha.surface0.hex,
@@ -33,3 +36,17 @@ export const dark: Palette = {
   outline: mocha.overlay1.hex,
   destructive: mocha.red.hex,
 };
+
+/** Icon badges and marker swatches, the same in light and dark. */
+export const hues = {
+  mauve: latte.mauve.hex,
+  pink: latte.pink.hex,
+  red: latte.red.hex,
+  peach: latte.peach.hex,
+  yellow: latte.yellow.hex,
+  green: latte.green.hex,
+  teal: latte.teal.hex,
+  blue: latte.blue.hex,
+};
+
+export const SCRIM = 'rgba(10, 10, 16, 0.55)';

@@ -13,8 +13,8 @@ export interface Settings {
   voiceLang: VoiceLanguage;
   /** For each project whose big button drives something other than its row, that counter's id. */
   picked: Record<string, string>;
-  /** How many unreadable keys the person has been told of. */
-  knownUnreadable: number;
+  /** The unreadable keys that the person has been told of. */
+  knownUnreadable: string[];
 }
 
 export function createSettings({ read, vault }: Cupboard): Observable<Settings> {
@@ -25,7 +25,7 @@ export function createSettings({ read, vault }: Cupboard): Observable<Settings> 
     sayAloud: true,
     voiceLang: 'en',
     picked: {},
-    knownUnreadable: 0,
+    knownUnreadable: [],
     ...read<Settings>('settings'),
   });
   settings$.onChange(() => vault.put('settings', () => settings$.peek()));

@@ -14,7 +14,6 @@ import type { Stores } from './stores';
 const BANNER_ROWS = 2;
 
 interface SittingState {
-  locked: boolean;
   /** Latest first, each with the row at which it fired. */
   markers: (DueMarker & { firedAt: number })[];
   repeatsComplete: { counterId: string; firedAt: number } | null;
@@ -38,7 +37,7 @@ type SittingParts = Pick<Stores, 'ledger' | 'counting' | 'projects' | 'settings$
 
 export function createSitting(parts: SittingParts, projectId: string): Sitting {
   const { ledger, counting, projects, settings$, voice, feel } = parts;
-  const state$ = observable<SittingState>({ locked: false, markers: [], repeatsComplete: null });
+  const state$ = observable<SittingState>({ markers: [], repeatsComplete: null });
   const picked$ = settings$.picked[projectId];
 
   function pickedId(work: Work): string {

@@ -1,13 +1,12 @@
-import type { Observable } from '@legendapp/state';
+import { observable, type Observable } from '@legendapp/state';
 
-import type { Feel, Haptics, KeyValueStorage } from '@/core/ports/device';
-import type { Recognizer, Speaker } from '@/core/ports/voice';
-import type { Widgets } from '@/core/ports/widgets';
+import type { StoreAdapters } from '@/core/ports/adapters';
+import type { Feel } from '@/core/ports/device';
 
 import { createCounters, type Counters } from './counters';
 import { createCounting, type Counting } from './counting';
 import { createGlances, type Glances } from './glances';
-import { createLedger, type Clock, type Ledger } from './ledger';
+import { createLedger, type Ledger } from './ledger';
 import { createPatternEditor, type PatternEditor } from './pattern';
 import { createProjects, type Projects } from './projects';
 import { createPrompts, type Prompts } from './prompts';
@@ -15,18 +14,9 @@ import { createSettings, type Settings } from './settings';
 import { createSitting, type Sitting } from './sitting';
 import { openCupboard, type Cupboard } from './storage/cupboard';
 import { createShelves } from './storage/shelves';
-import { createAccount, type Account, type AccountAdapters } from './sync/account';
+import { createAccount, type Account } from './sync/account';
 import { createVoice, type Voice } from './voice/voice';
 import { feedWidgets } from './widgetFeed';
-
-export interface StoreAdapters extends AccountAdapters {
-  clock: Clock;
-  storage: KeyValueStorage;
-  haptics: Haptics;
-  recognizer: Recognizer;
-  speaker: Speaker;
-  widgets?: Widgets;
-}
 
 export interface Stores {
   cupboard: Cupboard;
@@ -40,6 +30,8 @@ export interface Stores {
   prompts: Prompts;
   settings$: Observable<Settings>;
   glances$: Observable<Glances>;
+  /** While this is true, every control ignores touches. */
+  locked$: Observable<boolean>;
   feel(feel: Feel): void;
   sitting(projectId: string): Sitting;
 }
@@ -76,6 +68,7 @@ export async function openStores(adapters: StoreAdapters): Promise<Stores> {
     prompts,
     settings$,
     glances$,
+    locked$: observable(false),
     feel(feel) {
       if (settings$.haptics.peek()) haptics.play(feel);
     },

@@ -1,5 +1,11 @@
 export type Unsubscribe = () => void;
 
+export interface Clock {
+  now(): number;
+  /** A random UUID. */
+  newId(): string;
+}
+
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
@@ -31,4 +37,12 @@ export interface Lifecycle {
 
 export interface Network {
   onReconnect(listener: () => void): Unsubscribe;
+}
+
+/** Calls `onPedal` once for each press of a counting key, for as long as `active` is true. */
+export type UsePedal = (active: boolean, onPedal: () => void) => void;
+
+export interface ScreenLock {
+  /** Keeps the screen on until the returned function is called. */
+  keepAwake(): Unsubscribe;
 }

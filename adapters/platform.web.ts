@@ -1,0 +1,9 @@
+import type { PlatformParts } from './platform';
+import { followReleases } from './releases';
+import { createTabLock } from './tabLock';
+
+export const platform: PlatformParts = {
+  serverUrl: location.origin,
+  tabLock: createTabLock(),
+  followReleases,
+};

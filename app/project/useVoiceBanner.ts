@@ -1,0 +1,48 @@
+import { useValue } from '@legendapp/state/react';
+
+import type { BannerAction, BannerProps } from '@/components/Banner';
+import type { VoiceProblem } from '@/core/ports/voice';
+import { LANGUAGES } from '@/core/voice/languages';
+import { useApp } from '@/helpers/appContext';
+import { useSitting } from '@/helpers/useWork';
+import { spokenCommands } from '@/stores/spokenCommands';
+
+export function useStartVoice(): () => void {
+  const app = useApp();
+  const sitting = useSitting();
+  return () => app.voice.start(spokenCommands(app, sitting));
+}
+
+/** Why voice is off, and what can be done about it. */
+export function useVoiceBanner(): BannerProps | null {
+  const { voice, settings$, adapters } = useApp();
+  const problem = useValue(voice.state$.problem);
+  const language = LANGUAGES[useValue(settings$.voiceLang)].name;
+  const retry = { title: 'Try again', onPress: useStartVoice() };
+  if (!problem) return null;
+
+  // No page can open a browser's settings, so there the way is given in words.
+  const settings = adapters.openSettings && { title: 'Open settings', onPress: adapters.openSettings };
+  const explanations: Record<VoiceProblem, [text: string, action?: BannerAction]> = {
+    denied: settings
+      ? ['Voice needs permission to use the microphone.', settings]
+      : ['Voice needs microphone permission. Allow it in your browser’s site settings.', retry],
+    'service-off': [
+      'Speech recognition is off. Turn on dictation in your device’s settings.',
+      settings ?? retry,
+    ],
+    download: [
+      `Voice needs ${language} on this device first.`,
+      { title: 'Download', onPress: voice.download },
+    ],
+    'unsupported-language': [
+      `This device has no on-device speech recognition for ${language}. Choose another voice language in Settings.`,
+    ],
+    unavailable: [
+      'Voice is not available here: there is no on-device speech recognition, and Hookrow never sends audio away.',
+    ],
+    failed: ['Voice stopped: speech recognition keeps failing.', retry],
+  };
+  const [text, action] = explanations[problem];
+  return { icon: 'voiceOff', text, actions: action ? [action] : [], onDismiss: voice.stop };
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { fillsCard, ListCard, SheetList } from '@/components/SheetList';
+import { isEditable } from '@/core/work';
+import { useWork } from '@/helpers/useWork';
+import { markerPlace } from '@/helpers/wording';
+
+import { useGo } from '../navigation/useGo';
+import { AddButton } from './AddButton';
+
+export function MarkersSheet(): ReactNode {
+  const go = useGo();
+  const editable = useWork(isEditable);
+  return (
+    <Sheet title="Markers" action={<AddButton what="marker" />}>
+      <SheetList
+        tabIndex={editable ? undefined : 0}
+        data={useWork(({ markers }) => markers)}
+        renderItem={({ item: marker }) => (
+          <ListCard>
+            <Row
+              title={marker.label}
+              detail={markerPlace(marker)}
+              label={`Edit ${marker.label}: ${markerPlace(marker)}`}
+              icon="marker"
+              hue={marker.colour}
+              style={fillsCard}
+              onPress={editable ? () => go.sheet('marker', marker.id) : undefined}
+            />
+          </ListCard>
+        )}
+        ListEmptyComponent={
+          <Notice
+            icon="marker"
+            title="No markers yet"
+            message="Add one with the + button for a colour change or an increase, and Hookrow tells you when you reach it."
+          />
+        }
+      />
+    </Sheet>
+  );
+}

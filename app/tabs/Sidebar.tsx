@@ -1,0 +1,35 @@
+import { findFocusedRoute, NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { SIDEBAR } from '@/constants/sizes';
+import { themed } from '@/helpers/theme';
+
+import type { TabName } from '../navigation/routes';
+import { AppTabBar } from './AppTabBar';
+import { ProjectList } from './dashboard/ProjectList';
+
+export function Sidebar(): ReactNode {
+  const root = use(NavigationContainerRefContext);
+  const [tab, setTab] = useState<TabName>('Dashboard');
+
+  useEffect(() => {
+    function follow(): void {
+      const tabs = root?.isReady() ? root.getRootState()?.routes[0]?.state : undefined;
+      setTab(tabs && findFocusedRoute(tabs)?.name === 'Settings' ? 'Settings' : 'Dashboard');
+    }
+    follow();
+    return root?.addListener('state', follow);
+  }, [root]);
+
+  return (
+    <View role="navigation" aria-label="Projects" style={useStyles().sidebar}>
+      <ProjectList inSidebar />
+      <AppTabBar current={tab} />
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  sidebar: { width: SIDEBAR.width, backgroundColor: colors.sidebar },
+}));

@@ -1,0 +1,153 @@
+import { memo, useEffect, useMemo, useRef, useState, type ComponentType, type ReactNode } from 'react';
+import { Animated, StyleSheet, View, type FlatList } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { GUTTER, TOUCH } from '@/constants/sizes';
+
+import { Icon } from './Icon';
+import { SheetList } from './SheetList';
+
+/** How far the list scrolls in each frame while a row is held at its edge. */
+const SCROLL_STEP = 10;
+
+export interface DragRowProps<T> {
+  item: T;
+  index: number;
+  /** The grip to drag the row by. */
+  handle: ReactNode;
+}
+
+interface Props<T> {
+  items: T[];
+  rowHeight: number;
+  Row: ComponentType<DragRowProps<T>>;
+  onMove(item: T, to: number): void;
+}
+
+interface Hand {
+  lift(index: number): void;
+  move(distance: number): void;
+  drop(done: boolean): void;
+}
+
+/** A list whose rows are dragged into order. Rows have one height, so it draws only those near the screen. */
+export function DragList<T extends { id: string }>({ items, rowHeight, Row, onMove }: Props<T>): ReactNode {
+  const list = useRef<FlatList<T>>(null);
+  const view = useRef({ scrolled: 0, height: 0, liftedAt: 0, top: 0 });
+  const [top] = useState(() => new Animated.Value(0));
+  const [drag, setDrag] = useState<{ from: number; to: number; dropped?: boolean } | null>(null);
+  const dragged = drag && items[drag.from];
+  const isDragging = drag !== null;
+
+  const hand = useMemo<Hand>(() => {
+    const move = (distance: number): void =>
+      top.setValue((view.current.top = view.current.liftedAt + distance));
+    return {
+      lift(index) {
+        view.current.liftedAt = index * rowHeight - view.current.scrolled;
+        move(0);
+        setDrag({ from: index, to: index });
+      },
+      move,
+      drop: (done) => setDrag((held) => (done && held ? { ...held, dropped: true } : null)),
+    };
+  }, [rowHeight, top]);
+
+  useEffect(() => {
+    if (!drag) return undefined;
+    const timer = setInterval(() => {
+      const { scrolled, height, top: at } = view.current;
+      const to = Math.max(0, Math.min(items.length - 1, Math.round((at + scrolled) / rowHeight)));
+      if (drag.dropped) {
+        if (dragged) onMove(dragged, to);
+        return setDrag(null);
+      }
+      const push = Number(at > height - rowHeight) - Number(at < 0);
+      if (push) list.current?.scrollToOffset({ offset: scrolled + push * SCROLL_STEP, animated: false });
+      if (to !== drag.to) setDrag((held) => held && { ...held, to });
+    }, 16);
+    return () => clearInterval(timer);
+  }, [drag, dragged, items.length, onMove, rowHeight]);
+
+  function shiftOf(index: number): number | 'lifted' {
+    if (!drag) return 0;
+    if (index === drag.from) return 'lifted';
+    if (index > drag.from && index <= drag.to) return -rowHeight;
+    return index < drag.from && index >= drag.to ? rowHeight : 0;
+  }
+
+  return (
+    <View
+      style={styles.frame}
+      onLayout={({ nativeEvent }) => (view.current.height = nativeEvent.layout.height)}
+    >
+      <SheetList
+        ref={list}
+        data={items}
+        // The row in hand has to stay mounted, as its gesture would end with it.
+        {...(isDragging && { windowSize: 61 })}
+        getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+        onScroll={({ nativeEvent }) => (view.current.scrolled = nativeEvent.contentOffset.y)}
+        scrollEventThrottle={16}
+        renderItem={({ item, index }) => (
+          <Slot {...{ item, index, rowHeight, Row, hand }} shift={shiftOf(index)} />
+        )}
+      />
+      {dragged && (
+        <Animated.View
+          aria-hidden
+          style={[styles.inHand, { height: rowHeight, transform: [{ translateY: top }, { scale: 1.02 }] }]}
+        >
+          <Row item={dragged} index={drag.from} handle={GRIP} />
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
+type SlotProps<T> = Pick<Props<T>, 'rowHeight' | 'Row'> & {
+  item: T;
+  index: number;
+  shift: number | 'lifted';
+  hand: Hand;
+};
+
+function PlainSlot<T>({ item, index, shift, rowHeight, Row, hand }: SlotProps<T>): ReactNode {
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(2)
+    .onStart(() => hand.lift(index))
+    .onUpdate(({ translationY }) => hand.move(translationY))
+    .onEnd((_, done) => hand.drop(done));
+  return (
+    <View
+      style={[
+        { height: rowHeight },
+        shift === 'lifted' ? styles.lifted : { transform: [{ translateY: shift }] },
+      ]}
+    >
+      <Row item={item} index={index} handle={<GestureDetector gesture={pan}>{GRIP}</GestureDetector>} />
+    </View>
+  );
+}
+
+const Slot = memo(PlainSlot) as typeof PlainSlot;
+
+const styles = StyleSheet.create({
+  frame: { flexShrink: 1, overflow: 'hidden' },
+  inHand: { position: 'absolute', top: 0, left: GUTTER, right: GUTTER, pointerEvents: 'none' },
+  lifted: { opacity: 0 },
+  grip: {
+    width: TOUCH,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    cursor: 'pointer',
+  },
+});
+
+const GRIP = (
+  <View collapsable={false} testID="grip" style={styles.grip}>
+    <Icon name="grip" size={16} tone="secondary" />
+  </View>
+);

@@ -1,0 +1,21 @@
+import { use } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+
+import { AppContext } from './appContext';
+
+export const LOCKED_HINT = 'Locked. Hold the lock to unlock.';
+
+/** False for a press that came from a keyboard or a screen reader. */
+export function isTouch({ nativeEvent }: GestureResponderEvent): boolean {
+  return 'detail' in nativeEvent ? nativeEvent.detail !== 0 : 'changedTouches' in nativeEvent;
+}
+
+/** Gives a check for touch handlers: whether the lock is on, in which case it also says so. */
+export function useTouchGuard(): () => boolean {
+  const app = use(AppContext);
+  return () => {
+    if (!app?.locked$.peek()) return false;
+    app.prompts.toast(LOCKED_HINT);
+    return true;
+  };
+}
