@@ -1,0 +1,17 @@
+import concurrently from 'concurrently';
+
+import { EXPO_ENV } from '../scripts/expo';
+
+console.log('\nHookrow: http://localhost:8081\n');
+
+concurrently(
+  [
+    {
+      name: 'app',
+      command: 'expo start dev --web --localhost --port 8081',
+      env: { ...EXPO_ENV, BROWSER: 'none' },
+    },
+    { name: 'server', command: 'tsx dev/server/main.ts' },
+  ],
+  { killOthersOn: ['failure', 'success'] },
+).result.catch(() => (process.exitCode = 1));
