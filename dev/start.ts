@@ -1,6 +1,10 @@
 import concurrently from 'concurrently';
+import { cpSync } from 'node:fs';
 
 import { EXPO_ENV } from '../scripts/expo';
+
+// Expo serves a public folder only from inside the root that it was started in.
+cpSync('public', 'dev/public', { recursive: true });
 
 console.log('\nHookrow: http://localhost:8081\n');
 
