@@ -27,7 +27,7 @@ export function offersOf(work: Work): Offer[] {
 function offerOf(work: Work, conflict: Conflict): Offer | null {
   const { loser } = conflict;
   const current = currentVersion(work, loser);
-  if (!current || hasSeen(current, loser)) return null;
+  if (!current || current.deleted || hasSeen(current, loser)) return null;
   const overtaken = work.conflicts.some(
     ({ loser: other }) =>
       other !== loser && other.entity === loser.entity && other.id === loser.id && hasSeen(other, loser),

@@ -46,8 +46,10 @@ function mergeVersions(stored: VersionedRecord, pushed: VersionedRecord): Merged
   if (hasSeen(winner, loser) || differences(winner, loser).length === 0) return { record };
 
   const id = `${loser.entity}:${loser.id}:${loser.updatedAt}:${loser.by}`;
+  // `deleted` is no part of a version. Left out, it cannot make two Conflicts of one id differ.
+  const lost = { ...loser, deleted: false, deletedAt: 0 };
   return {
     record,
-    conflict: { entity: 'conflict', id, projectId: projectIdOf(loser), loser, answered: false },
+    conflict: { entity: 'conflict', id, projectId: projectIdOf(loser), loser: lost, answered: false },
   };
 }

@@ -19,7 +19,7 @@ export function salvagedProject(
   counters: Counter[],
   freshId: string,
 ): Project | undefined {
-  const primary = counters.find(({ kind, order }) => kind === 'row' && order === 0);
+  const primary = counters.find(({ order }) => order === 0);
   if (!primary) return undefined;
   return {
     entity: 'project',
@@ -35,4 +35,11 @@ export function salvagedProject(
     repeatCounterId: freshId,
     createdAt: primary.updatedAt,
   };
+}
+
+export function salvagedCounter(project: Project, id: string): Counter {
+  const counter = { entity: 'counter', id, projectId: project.id, ...UNWRITTEN } as const;
+  return id === project.primaryCounterId
+    ? { ...counter, name: 'Row', kind: 'row', order: 0 }
+    : { ...counter, name: 'Recovered counter', kind: 'custom', order: 1 };
 }

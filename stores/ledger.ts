@@ -1,6 +1,6 @@
-import { batch, observable, type Observable } from '@legendapp/state';
+import { batch, observable, ObservableHint, type Observable } from '@legendapp/state';
 
-import type { Unsubscribe } from '@/core/ports/device';
+import type { Clock, Unsubscribe } from '@/core/ports/device';
 import type { SyncRecord, VersionedRecord } from '@/core/records';
 import { continuingWriter, isVersioned, projectIdOf, stamped } from '@/core/versions';
 import type { Work } from '@/core/work';
@@ -13,10 +13,8 @@ import type { Shelves } from './storage/shelves';
 /** Listeners wait this long, so that the new count is on screen before anything else gets to work. */
 const AFTER_PAINT_MS = 25;
 
-export interface Clock {
-  now(): number;
-  newId(): string;
-}
+/** Signing out can expire thousands of Events at once, and no one tap should pay for that. */
+const PRUNED_BY_ACTION = 60;
 
 /** The projects in view. Every change goes through here: to the observables, to storage, then to listeners. */
 export interface Ledger extends Clock {
@@ -39,11 +37,12 @@ export interface Ledger extends Clock {
 }
 
 export function createLedger(cupboard: Cupboard, shelves: Shelves, clock: Clock): Ledger {
-  const works$ = observable<Record<string, Work>>({});
+  // Without the hint, the first read after each tap searches every project for nested observables.
+  const works$ = observable<Record<string, Work>>(ObservableHint.plain({}));
   const inView = new Map<string, Folder>();
   const listeners = new Set<() => void>();
   let newestStamp = 0;
-  let isPulling = false;
+  let pulls = 0;
   let announcement: ReturnType<typeof setTimeout> | undefined;
 
   const find = (record: SyncRecord): Held | undefined =>
@@ -106,12 +105,13 @@ export function createLedger(cupboard: Cupboard, shelves: Shelves, clock: Clock)
     commit(records) {
       const main = records.at(-1);
       hold(records.map((record) => queued(record, record === main ? 1 : 0)));
-      if (main && !isPulling) inView.get(projectIdOf(main))?.pruneHistory(shelves.isSignedIn());
+      if (main && pulls === 0)
+        inView.get(projectIdOf(main))?.pruneHistory(shelves.isSignedIn(), PRUNED_BY_ACTION);
     },
     hold,
     async whilePulling(pull) {
-      isPulling = true;
-      await pull().finally(() => (isPulling = false));
+      pulls++;
+      await pull().finally(() => pulls--);
       inView.forEach((folder) => folder.pruneHistory(shelves.isSignedIn()));
     },
     refresh() {
@@ -123,7 +123,7 @@ export function createLedger(cupboard: Cupboard, shelves: Shelves, clock: Clock)
         inView.set(folder.projectId, folder);
         folder.all().forEach(noteStamp);
       }
-      works$.set(works);
+      works$.set(ObservableHint.plain(works));
       announce();
     },
     onChange(listener) {

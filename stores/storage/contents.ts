@@ -1,17 +1,20 @@
 import type { KeyValueStorage } from '@/core/ports/device';
 
-import { unseal } from './envelope';
+import { seal, unseal } from './envelope';
 
 const PREFIX = 'hookrow/';
 const SUCCESSOR = '~';
 
-/** What storage held when the app opened. */
+/** Storage by key. A key is written beside a value that could not be read, never over it. */
 export interface Contents {
+  /** What storage held when the app opened. */
   values: Map<string, unknown>;
   /** The keys that could not be read and have not been written since. */
   unreadable: string[];
-  /** Where a key is written: beside an unreadable value, never over it. */
   placeOf(key: string): string;
+  sizeOf(key: string): number;
+  /** Sets keys in the order given, then removes those with no text. */
+  write(changes: { key: string; text: string | undefined }[]): Promise<void>;
 }
 
 export async function readContents(storage: KeyValueStorage): Promise<Contents> {
@@ -20,20 +23,42 @@ export async function readContents(storage: KeyValueStorage): Promise<Contents> 
   const values = new Map<string, unknown>();
   const unreadable = new Set<string>();
   const places = new Map<string, string>();
+  const sizes = new Map<string, number>();
 
   // Sorted, a successor comes after the place that it took over from.
   for (const place of stored.sort()) {
     const key = place.slice(PREFIX.length).replace(/~+$/, '');
-    const value = unseal(texts.get(place) ?? '');
+    const text = texts.get(place) ?? '';
+    const value = unseal(text);
     places.set(key, value === undefined ? place + SUCCESSOR : place);
-    if (value === undefined) {
-      unreadable.add(key);
-    } else {
-      unreadable.delete(key);
-      values.set(key, value);
-    }
+    sizes.set(key, value === undefined ? 0 : text.length);
+    unreadable.delete(key);
+    values.delete(key);
+    if (value === undefined) unreadable.add(key);
+    else if (value !== null) values.set(key, value);
   }
-  return { values, unreadable: [...unreadable], placeOf: (key) => places.get(key) ?? PREFIX + key };
+
+  const placeOf = (key: string): string => places.get(key) ?? PREFIX + key;
+
+  return {
+    values,
+    unreadable: [...unreadable],
+    placeOf,
+    sizeOf: (key) => sizes.get(key) ?? 0,
+    async write(changes) {
+      const sets: [string, string][] = [];
+      const removals: string[] = [];
+      for (const { key, text } of changes) {
+        const place = placeOf(key);
+        // A successor is emptied rather than removed, or the value that it took over from would be back.
+        if (text === undefined && !place.endsWith(SUCCESSOR)) removals.push(place);
+        else sets.push([place, text ?? seal(null)]);
+      }
+      if (sets.length > 0) await storage.multiSet(sets);
+      if (removals.length > 0) await storage.multiRemove(removals);
+      for (const { key, text } of changes) sizes.set(key, text?.length ?? 0);
+    },
+  };
 }
 
 /** On a phone one bad value fails the whole read, so a failed read is halved until that value stands alone. */

@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '@/core/ports/device';
-import { salvagedProject, salvagedTally } from '@/core/salvage';
+import type { VersionedRecord } from '@/core/records';
+import { salvagedCounter, salvagedProject, salvagedTally } from '@/core/salvage';
 
 import { readContents } from './contents';
 import { createFolder, type Folder } from './folder';
@@ -9,6 +10,8 @@ import { createVault, type Vault } from './vault';
 export interface Cupboard {
   vault: Vault;
   unreadable: string[];
+  /** Names each unreadable value. Unlike its key, the name is new when the same key is damaged again. */
+  damage: string[];
   /** The keys that are no part of a project, readable or not. */
   looseKeys: string[];
   /** A loose key's value when the app opened. */
@@ -18,11 +21,12 @@ export interface Cupboard {
 }
 
 export async function openCupboard(storage: KeyValueStorage, newId: () => string): Promise<Cupboard> {
-  const { values, unreadable, placeOf } = await readContents(storage);
+  const contents = await readContents(storage);
+  const { values, unreadable } = contents;
   const folders = new Map<string, Folder>();
-  const vault = createVault(storage, placeOf, giveUpIdlestHistory);
+  const vault = createVault(storage, contents, giveUpIdlestHistory);
 
-  function giveUpIdlestHistory(): ReturnType<Folder['giveUpPage']> {
+  function giveUpIdlestHistory(): string | undefined {
     const lastWorked = (folder: Folder): number =>
       folder.find('tally', folder.projectId)?.record.updatedAt ?? 0;
     for (const folder of [...folders.values()].sort((a, b) => lastWorked(a) - lastWorked(b))) {
@@ -54,25 +58,26 @@ export async function openCupboard(storage: KeyValueStorage, newId: () => string
   }
 
   for (const { folder, part } of unreadable.flatMap((key) => locate(key) ?? [])) {
-    if ((part !== 'tally' && part !== 'project') || folder.find(part, folder.projectId)) continue;
-    const record =
-      part === 'tally'
-        ? salvagedTally(folder.projectId, folder.records('event'), newId())
-        : salvagedProject(folder.projectId, folder.records('counter'), newId());
-    // Loaded, not saved: if the key can be read next time, it is used again.
-    if (record)
-      folder.load(
-        part,
-        part === 'tally' ? { tally: { record, pending: 0 }, shared: [], events: [] } : { record, pending: 0 },
-      );
+    const record = salvaged(folder, part, newId());
+    if (record) folder.standIn(record);
   }
 
   return {
     vault,
     unreadable,
+    damage: unreadable.map(contents.placeOf),
     looseKeys: [...values.keys(), ...unreadable.filter((key) => !locate(key))],
     read: <T>(key: string) => values.get(key) as T | undefined,
     folders: () => [...folders.values()],
     folderAt,
   };
+}
+
+function salvaged(folder: Folder, part: string, freshId: string): VersionedRecord | undefined {
+  const { projectId } = folder;
+  const [entity, id] = part.split('.');
+  if (entity === 'tally') return salvagedTally(projectId, folder.records('event'), freshId);
+  if (entity === 'project') return salvagedProject(projectId, folder.records('counter'), freshId);
+  const project = folder.find('project', projectId)?.record;
+  return entity === 'counter' && id && project ? salvagedCounter(project, id) : undefined;
 }

@@ -1,10 +1,11 @@
-import type { CountEvent, Entity, RecordOf, SyncRecord, Tally } from '@/core/records';
+import type { CountEvent, Entity, RecordOf, SyncRecord, Tally, VersionedRecord } from '@/core/records';
 import { expiredEvents } from '@/core/retention';
 import { readPattern, readWork, type Pattern, type Work } from '@/core/work';
 
 import { packEvents, unpackEvents, type PackedEvents } from './eventPacking';
 import { createEventPages, OPEN_PAGE } from './eventPages';
 import type { Held } from './held';
+import { turnOf } from './turns';
 import type { Vault } from './vault';
 
 /** The Tally shares this key with the newest Events, so a tap and its undo are saved whole or not at all. */
@@ -23,11 +24,14 @@ export interface Folder {
   /** Undefined until both the Project and its Tally are here, as row 0 would be a wrong count. */
   work(): Work | undefined;
   load(part: string, value: unknown): void;
+  /** Shows a record without saving it, so that its key is used again if it can be read next time. */
+  standIn(record: VersionedRecord): void;
   hold(held: Held): void;
   isSaved(record: SyncRecord): boolean;
-  pruneHistory(keepUnsent: boolean): void;
+  /** Forgets at most `limit` expired Events, the oldest first. */
+  pruneHistory(keepUnsent: boolean, limit?: number): void;
   /** Forgets the oldest page of history, and tells which key held it. */
-  giveUpPage(): { key: string; value: unknown } | undefined;
+  giveUpPage(): string | undefined;
 }
 
 export function createFolder(vault: Vault, shelf: string, projectId: string): Folder {
@@ -35,7 +39,8 @@ export function createFolder(vault: Vault, shelf: string, projectId: string): Fo
   const events = createEventPages();
   const unsent = new Set<Held>();
   let pattern: Pattern | undefined;
-  let hasGrown = false;
+  // Only a change to a closed page is worth a look, which spares 19 taps in 20.
+  let mayHaveExpired = false;
 
   const keyOf = (part: string): string => `project/${shelf}/${projectId}/${part}`;
   const pagePart = (page: number): string => (page === OPEN_PAGE ? TALLY_PART : `events.${page}`);
@@ -58,7 +63,11 @@ export function createFolder(vault: Vault, shelf: string, projectId: string): Fo
     return packed.events.length > 0 ? packed : undefined;
   }
 
-  const save = (part: string): void => vault.put(keyOf(part), () => contentOf(part));
+  function save(part: string): void {
+    const held = parts.get(part);
+    const turn = part === TALLY_PART ? 'tally' : held ? turnOf(held.record) : 'history';
+    vault.put(keyOf(part), () => contentOf(part), { turn, holdsBack: keyOf('') });
+  }
 
   function find<E extends Entity>(entity: E, id: string): Held<RecordOf<E>> | undefined {
     return (entity === 'event' ? events.find(id) : parts.get(partOf(entity, id))) as
@@ -108,24 +117,26 @@ export function createFolder(vault: Vault, shelf: string, projectId: string): Fo
         () => events.load(page, loaded),
       );
     },
+    standIn: (record) =>
+      tracking([record], () => parts.set(partOf(record.entity, record.id), { record, pending: 0 })),
     hold(held) {
       const { entity, id } = held.record;
       tracking([held.record], () => {
         if (entity !== 'event') return void parts.set(partOf(entity, id), held);
         const closed = events.put(held as Held<CountEvent>);
         if (closed) save(pagePart(closed));
-        hasGrown ||= closed !== undefined;
+        mayHaveExpired ||= closed !== undefined || events.pageOf(id) !== OPEN_PAGE;
       });
       if (entity !== 'event' && entity !== 'tally') pattern = undefined;
       save(partOf(entity, id));
     },
     isSaved: ({ entity, id }) => vault.isSaved(keyOf(partOf(entity, id))),
-    pruneHistory(keepUnsent) {
+    pruneHistory(keepUnsent, limit = Infinity) {
       const tally = find('tally', projectId)?.record;
-      if (!hasGrown || !tally) return;
-      hasGrown = false;
+      if (!mayHaveExpired || !tally) return;
       const isUnsent = (id: string): boolean => keepUnsent && events.find(id)?.pending !== undefined;
-      const expired = expiredEvents(tally, records('event'), isUnsent);
+      const expired = expiredEvents(tally, records('event'), isUnsent).slice(-limit);
+      mayHaveExpired = expired.length === limit;
       const touched = new Set(expired.map(({ id }) => partOf('event', id)));
       forget(expired);
       touched.forEach(save);
@@ -133,9 +144,8 @@ export function createFolder(vault: Vault, shelf: string, projectId: string): Fo
     giveUpPage() {
       const [oldest] = events.closedPages();
       if (!oldest) return undefined;
-      const value = contentOf(pagePart(oldest));
       forget(events.eventsOn(oldest).map(({ record }) => record));
-      return { key: keyOf(pagePart(oldest)), value };
+      return keyOf(pagePart(oldest));
     },
   };
 }

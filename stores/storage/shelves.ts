@@ -9,6 +9,8 @@ export interface Shelves {
   /** Where a new project goes. */
   home(): string;
   isSignedIn(): boolean;
+  /** Whether storage knows that the account's shelves are its own. */
+  isClaimSaved(): boolean;
   signIn(email: string): void;
   /** The account's projects stay in view. */
   signOut(): void;
@@ -28,6 +30,10 @@ export function createShelves(cupboard: Cupboard, newId: () => string): Shelves 
     if (kind === 'owner' && shelf && email) owners.set(shelf, decodeURIComponent(email));
   }
 
+  // Where only one account has used the device, its projects stay in view without the key that says so.
+  const accounts = new Set([...owners.values()].filter((owner) => owner !== null));
+  if (cupboard.unreadable.includes('viewer') && accounts.size === 1) [viewer = null] = accounts;
+
   const shelvesOf = (owner: string | null): string[] =>
     [...owners.keys()].filter((shelf) => owners.get(shelf) === owner);
 
@@ -35,7 +41,8 @@ export function createShelves(cupboard: Cupboard, newId: () => string): Shelves 
     const former = owners.get(shelf);
     owners.set(shelf, owner);
     if (former) vault.put(ownerKey(shelf, former), () => undefined);
-    if (owner) vault.put(ownerKey(shelf, owner), () => true);
+    if (owner)
+      vault.put(ownerKey(shelf, owner), () => true, { turn: 'owner', holdsBack: `project/${shelf}/` });
     return shelf;
   }
 
@@ -45,7 +52,7 @@ export function createShelves(cupboard: Cupboard, newId: () => string): Shelves 
   }
 
   function setViewer(email: string | null): void {
-    if (email !== viewer) vault.put('viewer', () => email);
+    if (email !== viewer) vault.put('viewer', () => email ?? undefined);
     viewer = email;
     signedIn = email !== null;
   }
@@ -54,6 +61,8 @@ export function createShelves(cupboard: Cupboard, newId: () => string): Shelves 
     isInView: (shelf) => [null, viewer].includes(owners.get(shelf) ?? null),
     home,
     isSignedIn: () => signedIn,
+    isClaimSaved: () =>
+      [...owners].every(([shelf, owner]) => !owner || vault.isSaved(ownerKey(shelf, owner))),
     signIn(email) {
       setViewer(email);
       for (const shelf of shelvesOf(null)) assign(shelf, email);

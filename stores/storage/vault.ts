@@ -2,21 +2,30 @@ import { observable, type Observable } from '@legendapp/state';
 
 import type { KeyValueStorage } from '@/core/ports/device';
 
+import type { Contents } from './contents';
 import { seal } from './envelope';
+import { byTurn, type Order } from './turns';
 
 const RETRY_MS = 2000;
+const LAST: Order = { turn: 'rest', holdsBack: '' };
 
 /** Gives a key's value at the moment it is written. Undefined removes the key. */
 type Source = () => unknown;
-type Write = [key: string, source: Source];
+type Request = Order & { source: Source };
+
+interface Write {
+  key: string;
+  text: string | undefined;
+  request: Request;
+}
 
 /** `trimmed`: everything is saved, but old history had to go. */
 export type SaveProblem = 'trimmed' | 'full' | 'failed';
 
 export interface Vault {
   problem$: Observable<SaveProblem | null>;
-  /** Writes at once, and in the order of the calls. A write that fails is retried until it succeeds. */
-  put(key: string, source: Source): void;
+  /** Writes at once. A write that fails is retried until it succeeds. */
+  put(key: string, source: Source, order?: Order): void;
   isSaved(key: string): boolean;
   /** Resolves when no write is under way, to whether everything is saved. */
   settled(): Promise<boolean>;
@@ -24,49 +33,63 @@ export interface Vault {
 
 /** `giveUpKey` names a key that may be removed when there is no room. */
 export function createVault(
-  storage: KeyValueStorage,
-  placeOf: (key: string) => string,
-  giveUpKey: () => { key: string; value: unknown } | undefined,
+  storage: Pick<KeyValueStorage, 'isFull'>,
+  contents: Contents,
+  giveUpKey: () => string | undefined,
 ): Vault {
   const problem$ = observable<SaveProblem | null>(null);
-  const unsaved = new Map<string, Write>();
+  const unsaved = new Map<string, Request>();
   let hasNews = false;
   let draining: Promise<void> | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
   // If freeing as much as a write needs does not let it through, giving up more history will not either.
   let freedInVain = 0;
 
-  async function write(writes: Write[]): Promise<void> {
-    const sets: [string, string][] = [];
-    const removals: string[] = [];
-    for (const [key, source] of writes) {
-      const value = source();
-      if (value === undefined) removals.push(placeOf(key));
-      else sets.push([placeOf(key), seal(value)]);
-    }
-    if (sets.length > 0) await storage.multiSet(sets);
-    if (removals.length > 0) await storage.multiRemove(removals);
-    for (const done of writes) if (unsaved.get(done[0]) === done) unsaved.delete(done[0]);
+  /** Every value is read in the same moment, so that none rests on a change that the others lack. */
+  function dueWrites(): Write[] {
+    return Array.from(unsaved, ([key, request]) => {
+      const value = request.source();
+      return { key, request, text: value === undefined ? undefined : seal(value) };
+    }).sort((a, b) => byTurn(a.request, b.request));
   }
 
-  async function squeezeIn(entry: Write): Promise<SaveProblem | null> {
+  async function write(writes: Write[]): Promise<void> {
+    await contents.write(writes);
+    for (const { key, request } of writes) if (unsaved.get(key) === request) unsaved.delete(key);
+  }
+
+  async function makeRoom({ key, text = '' }: Write, writes: Write[]): Promise<boolean> {
+    const victim = freedInVain < key.length + text.length ? giveUpKey() : undefined;
+    if (!victim) return false;
+    for (const other of writes) if (other.key === victim) other.text = undefined;
+    freedInVain += contents.sizeOf(victim);
+    return contents.write([{ key: victim, text: undefined }]).then(
+      () => true,
+      () => false,
+    );
+  }
+
+  async function squeezeIn(entry: Write, writes: Write[]): Promise<SaveProblem | null> {
     try {
       await write([entry]);
       return null;
     } catch (error) {
       if (!storage.isFull(error)) return 'failed';
-      const victim = freedInVain < seal([placeOf(entry[0]), entry[1]()]).length ? giveUpKey() : undefined;
-      if (!victim || (await squeezeIn([victim.key, () => undefined]))) return 'full';
-      freedInVain += seal(victim.value).length;
-      return (await squeezeIn(entry)) ?? 'trimmed';
+      return (await makeRoom(entry, writes)) ? ((await squeezeIn(entry, writes)) ?? 'trimmed') : 'full';
     }
   }
 
   async function writeOneByOne(writes: Write[]): Promise<SaveProblem | null> {
+    const stuck = new Map<string, Order>();
     let worst: SaveProblem | null = null;
     for (const entry of writes) {
-      const problem = await squeezeIn(entry);
+      const { key, request } = entry;
+      const waitsFor = (other: Order): boolean =>
+        key.startsWith(other.holdsBack) && byTurn(other, request) < 0;
+      if ([...stuck.values()].some(waitsFor)) continue;
+      const problem = await squeezeIn(entry, writes);
       if (problem === 'trimmed') freedInVain = 0;
+      else if (problem && !stuck.has(request.holdsBack)) stuck.set(request.holdsBack, request);
       if (worst === null || worst === 'trimmed') worst = problem ?? worst;
     }
     return worst;
@@ -75,7 +98,7 @@ export function createVault(
   async function drain(): Promise<void> {
     while (hasNews) {
       hasNews = false;
-      const writes = [...unsaved.values()];
+      const writes = dueWrites();
       try {
         await write(writes);
         freedInVain = 0;
@@ -97,9 +120,8 @@ export function createVault(
 
   return {
     problem$,
-    put(key, source) {
-      unsaved.delete(key);
-      unsaved.set(key, [key, source]);
+    put(key, source, order = LAST) {
+      unsaved.set(key, { ...order, source });
       flush();
     },
     isSaved: (key) => !unsaved.has(key),

@@ -1,12 +1,13 @@
 import { observable, type Observable } from '@legendapp/state';
 
 import type { Lifecycle, Network } from '@/core/ports/device';
-import type { Session, SignIn, SyncServer } from '@/core/ports/sync';
+import { SyncFailure, type Session, type SignIn, type SyncServer } from '@/core/ports/sync';
 
 import type { Ledger } from '../ledger';
 import type { Cupboard } from '../storage/cupboard';
 import type { Shelves } from '../storage/shelves';
-import { createExchange, type Bookmark } from './exchange';
+import { createBookmarks } from './bookmarks';
+import { createExchange } from './exchange';
 import { startSyncLoop, type SyncStatus } from './loop';
 import { requeueAll, requeueRejected, summarise, type QueueSummary } from './queue';
 
@@ -23,7 +24,7 @@ export interface Account {
   /** Rejects with a message fit to show. */
   signIn(): Promise<void>;
   signOut(): Promise<void>;
-  /** Removes the account from the server. Its projects stay on this device. */
+  /** Removes the account from the server. Its projects stay on this device. Rejects with a SyncFailure. */
   remove(): Promise<void>;
   syncNow(): Promise<void>;
 }
@@ -52,34 +53,20 @@ const SIGNED_OUT: AccountState = {
   pending: 0,
   rejected: [],
 };
-const UNREAD: Bookmark = { epoch: null, cursor: 0, syncedAt: null };
 
 export function createAccount(adapters: AccountAdapters, parts: AccountParts): Account {
   const { cupboard, shelves, ledger } = parts;
   const { vault } = cupboard;
   const state$ = observable<AccountState>({ ...SIGNED_OUT });
-  const bookmarks = new Map<string, Bookmark>();
+  const bookmarks = createBookmarks(cupboard);
   let link:
     { email: string; server: SyncServer; ending: AbortController; syncNow(): Promise<void> } | undefined;
-
-  const bookmarkKey = (email: string): string => `bookmark/${encodeURIComponent(email)}`;
-
-  function bookmarkOf(email: string): Bookmark {
-    const saved = cupboard.read<Bookmark>(bookmarkKey(email)) ?? UNREAD;
-    // The server may still have what storage could not give back.
-    return bookmarks.get(email) ?? (cupboard.unreadable.length > 0 ? { ...saved, cursor: 0 } : saved);
-  }
-
-  function saveBookmark(email: string, bookmark: Bookmark | undefined): void {
-    bookmarks.set(email, bookmark ?? UNREAD);
-    vault.put(bookmarkKey(email), () => bookmark);
-  }
 
   function begin({ email, token }: Session): void {
     link?.ending.abort();
     shelves.signIn(email);
     ledger.refresh();
-    const bookmark = bookmarkOf(email);
+    const bookmark = bookmarks.open(email);
     state$.set({
       standing: 'signedIn',
       email,
@@ -93,9 +80,10 @@ export function createAccount(adapters: AccountAdapters, parts: AccountParts): A
     const shared = { ledger, vault, session: ending.signal };
     const exchange = createExchange({
       ...shared,
+      shelves,
       server,
       bookmark,
-      saveBookmark: (next) => saveBookmark(email, next),
+      saveBookmark: (next) => bookmarks.save(email, next),
     });
     link = { email, server, ending, syncNow: startSyncLoop({ ...shared, ...adapters, exchange, onStatus }) };
   }
@@ -141,12 +129,13 @@ export function createAccount(adapters: AccountAdapters, parts: AccountParts): A
     },
     async remove() {
       const removing = link;
-      await removing?.server.deleteAccount();
+      if (!removing) throw new SyncFailure('refused');
+      await removing.server.deleteAccount();
       // A held pull may have been refused first, which leaves the account expired rather than signed in.
-      if (!removing || state$.email.peek() !== removing.email) return;
+      if (state$.email.peek() !== removing.email) return;
       requeueAll(ledger);
       shelves.disown();
-      saveBookmark(removing.email, undefined);
+      bookmarks.save(removing.email, undefined);
       await end(SIGNED_OUT);
     },
     async syncNow() {

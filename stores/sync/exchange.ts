@@ -1,24 +1,21 @@
-import { SyncFailure, type PullOptions, type SyncServer } from '@/core/ports/sync';
+import { SyncFailure, type PullAnswer, type PullOptions, type SyncServer } from '@/core/ports/sync';
 
 import type { Ledger } from '../ledger';
+import type { Shelves } from '../storage/shelves';
 import type { Vault } from '../storage/vault';
-import { acknowledge, inBatches, receive, requeueAll, sendable } from './queue';
-
-/** How far an account on this device has read the server's records. */
-export interface Bookmark {
-  epoch: string | null;
-  cursor: number;
-  syncedAt: number | null;
-}
+import type { Bookmark } from './bookmarks';
+import { acknowledge, nextBatch, receive, requeueAll } from './queue';
 
 export interface Exchange {
   push(): Promise<void>;
-  pull(options?: PullOptions): Promise<void>;
+  /** Resolves to whether the server had anything new. */
+  pull(options?: PullOptions): Promise<boolean>;
 }
 
 interface ExchangeParts {
   ledger: Ledger;
   vault: Vault;
+  shelves: Shelves;
   server: SyncServer;
   bookmark: Bookmark;
   saveBookmark(bookmark: Bookmark): void;
@@ -29,17 +26,17 @@ interface ExchangeParts {
 export function createExchange({ ledger, vault, server, session, ...parts }: ExchangeParts): Exchange {
   let { epoch, cursor } = parts.bookmark;
 
-  async function ifStillSignedIn<T>(work: Promise<T>): Promise<T> {
-    const result = await work;
+  /** The ledger may show another account after any `await`, so this comes right before each use of it. */
+  function stopIfSignedOut(): void {
     if (session.aborted) throw new SyncFailure('offline');
-    return result;
   }
 
   /** A new epoch means that the server may have lost records, so everything goes up and comes down again. */
   function startsOver(answered: string): boolean {
-    const isNew = epoch !== answered;
+    // With no epoch yet, everything was queued from the start.
+    const isNew = epoch !== null && epoch !== answered;
+    epoch = answered;
     if (isNew) {
-      epoch = answered;
       cursor = 0;
       requeueAll(ledger);
     }
@@ -47,28 +44,35 @@ export function createExchange({ ledger, vault, server, session, ...parts }: Exc
   }
 
   async function push(): Promise<void> {
-    await ifStillSignedIn(vault.settled());
-    for (const batch of inBatches(sendable(ledger))) {
-      const answer = await ifStillSignedIn(server.push(batch.map(({ record }) => record)));
-      // With no epoch yet, everything was queued from the start.
-      epoch ??= answer.epoch;
-      acknowledge(ledger, batch, answer.rejected);
-      if (startsOver(answer.epoch)) return push();
-    }
+    await vault.settled();
+    stopIfSignedOut();
+    // Otherwise a kill could leave projects that went to this account free for the next one too.
+    if (!parts.shelves.isClaimSaved()) throw new SyncFailure('error');
+    const { batch, more } = nextBatch(ledger);
+    if (batch.length === 0) return;
+    const answer = await server.push(batch.map(({ record }) => record));
+    stopIfSignedOut();
+    acknowledge(ledger, batch, answer.rejected);
+    if (startsOver(answer.epoch) || more) await push();
   }
 
-  async function pullPage(options?: PullOptions): Promise<boolean> {
-    const answer = await ifStillSignedIn(server.pull(cursor, options));
-    epoch ??= answer.epoch;
-    if (startsOver(answer.epoch)) {
+  const nextPage = (options?: PullOptions): Promise<PullAnswer> =>
+    server.pull(cursor, { signal: session, ...options });
+
+  /** Gives whether there is more to pull. */
+  async function take(page: PullAnswer): Promise<boolean> {
+    stopIfSignedOut();
+    if (startsOver(page.epoch)) {
       await push();
       return true;
     }
-    receive(ledger, answer.records);
-    cursor = answer.cursor;
+    receive(ledger, page.records);
+    cursor = page.cursor;
     // The cursor is stored last, so that a kill or a failed write means pulling again, not skipping.
-    if (await ifStillSignedIn(vault.settled())) parts.saveBookmark({ epoch, cursor, syncedAt: ledger.now() });
-    return answer.more;
+    const isSaved = await vault.settled();
+    stopIfSignedOut();
+    if (isSaved) parts.saveBookmark({ epoch, cursor, syncedAt: ledger.now() });
+    return page.more;
   }
 
   if (epoch === null) requeueAll(ledger);
@@ -76,10 +80,12 @@ export function createExchange({ ledger, vault, server, session, ...parts }: Exc
   return {
     push,
     async pull(options) {
-      let more = await pullPage(options);
+      const before = cursor;
+      let page = await nextPage(options);
       await ledger.whilePulling(async () => {
-        while (more) more = await pullPage();
+        while (await take(page)) page = await nextPage();
       });
+      return cursor !== before;
     },
   };
 }

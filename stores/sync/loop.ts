@@ -4,9 +4,10 @@ import { SyncFailure } from '@/core/ports/sync';
 import type { Ledger } from '../ledger';
 import type { Vault } from '../storage/vault';
 import type { Exchange } from './exchange';
-import { sendable } from './queue';
+import { hasSendable } from './queue';
 
 const HOLD_SECONDS = 10;
+const UNHELD_REST_MS = 5000;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
@@ -41,7 +42,7 @@ export function startSyncLoop(parts: LoopParts): () => Promise<void> {
     });
   }
 
-  async function attempt(calls: () => Promise<void>, cancelled?: AbortSignal): Promise<void> {
+  async function attempt(calls: () => Promise<unknown>, cancelled?: AbortSignal): Promise<void> {
     try {
       await calls();
       failure = null;
@@ -54,11 +55,24 @@ export function startSyncLoop(parts: LoopParts): () => Promise<void> {
     if (!session.aborted) onStatus(failure ?? 'idle');
   }
 
+  async function listen(signal: AbortSignal): Promise<void> {
+    const askedAt = ledger.now();
+    let hadNews = false;
+    await attempt(async () => {
+      hadNews = await exchange.pull({ wait: HOLD_SECONDS, signal });
+    }, signal);
+    if (failure || signal.aborted) return;
+    // A write that got through on a retry has announced nothing.
+    if (hasSendable(ledger)) wake();
+    // A server that will not hold the call must not be asked in a tight loop.
+    else if (!hadNews && ledger.now() - askedAt < FIRST_RETRY_MS) await sleep(UNHELD_REST_MS);
+  }
+
   async function waitForWork({ signal } = alarm): Promise<void> {
     while (!signal.aborted) {
       if (!inForeground()) await sleep();
       else if (failure) await sleep(Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1)));
-      else await attempt(() => exchange.pull({ wait: HOLD_SECONDS, signal }), signal);
+      else await listen(signal);
     }
   }
 
@@ -82,7 +96,7 @@ export function startSyncLoop(parts: LoopParts): () => Promise<void> {
     ledger.onChange(async () => {
       await vault.settled();
       // A server that is failing is left in peace until its retry is due.
-      if (failure !== 'error' && sendable(ledger).length > 0) wake();
+      if (failure !== 'error' && hasSendable(ledger)) wake();
     }),
   ];
   session.addEventListener('abort', () => {

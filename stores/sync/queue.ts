@@ -1,4 +1,4 @@
-import { MAX_PUSH_BYTES, PAGE_SIZE } from '@/core/limits';
+import { PAGE_SIZE } from '@/core/limits';
 import type { Rejection } from '@/core/ports/sync';
 import type { SyncRecord } from '@/core/records';
 import { isVersioned, projectIdOf } from '@/core/versions';
@@ -6,37 +6,42 @@ import { isVersioned, projectIdOf } from '@/core/versions';
 import type { Ledger } from '../ledger';
 import type { Held } from '../storage/held';
 
-// A UTF-16 unit takes at most three bytes.
-const MAX_BATCH_LENGTH = MAX_PUSH_BYTES / 4;
+/** In characters. Small enough to go up within the time-out on a poor connection. */
+const BATCH_LENGTH = 100_000;
 
 const find = (ledger: Ledger, record: SyncRecord): Held | undefined =>
   ledger.folder(projectIdOf(record))?.find(record.entity, record.id);
 
 /**
- * What can be pushed now. A version that is not in storage yet has to wait: after a kill the device would
- * write on from the one before, and claim to have seen it.
+ * What can be pushed now, with Events last, so that after a long time offline the counts arrive before the
+ * history. A version that is not in storage yet has to wait: after a kill the device would write on from the
+ * one before, and claim to have seen it.
  */
-export function sendable(ledger: Ledger): Held[] {
-  return ledger
-    .folders()
-    .flatMap((folder) => [...folder.unsent].filter((held) => !held.rejection && folder.isSaved(held.record)));
+function* sendable(ledger: Ledger): Generator<Held, void> {
+  for (const wantsEvents of [false, true]) {
+    for (const folder of ledger.folders()) {
+      for (const held of folder.unsent) {
+        const isWanted = (held.record.entity === 'event') === wantsEvents;
+        if (isWanted && !held.rejection && folder.isSaved(held.record)) yield held;
+      }
+    }
+  }
 }
 
-/** Events go last, so that after a long time offline the counts arrive before the history. */
-export function inBatches(queue: Held[]): Held[][] {
-  const isEvent = ({ record }: Held): number => Number(record.entity === 'event');
-  const batches: Held[][] = [];
-  let room = 0;
-  for (const held of [...queue].sort((a, b) => isEvent(a) - isEvent(b))) {
-    const { length } = JSON.stringify(held.record);
-    if (length > room || batches.at(-1)?.length === PAGE_SIZE) {
-      batches.push([]);
-      room = MAX_BATCH_LENGTH;
-    }
-    batches.at(-1)?.push(held);
-    room -= length;
+export function hasSendable(ledger: Ledger): boolean {
+  return !sendable(ledger).next().done;
+}
+
+/** The head of the queue. Offline, each tap tries a push, so this must not cost more as the queue grows. */
+export function nextBatch(ledger: Ledger): { batch: Held[]; more: boolean } {
+  const batch: Held[] = [];
+  let room = BATCH_LENGTH;
+  for (const held of sendable(ledger)) {
+    if (room <= 0 || batch.length === PAGE_SIZE) return { batch, more: true };
+    batch.push(held);
+    room -= JSON.stringify(held.record).length;
   }
-  return batches;
+  return { batch, more: false };
 }
 
 /** Takes an answered batch off the queue, but for what changed while it was on its way. */
@@ -81,7 +86,7 @@ export function requeueAll(ledger: Ledger): void {
 export function requeueRejected(ledger: Ledger): void {
   requeue(
     ledger,
-    unsentOf(ledger).filter(({ rejection }) => rejection),
+    ledger.folders().flatMap(({ unsent }) => [...unsent].filter(({ rejection }) => rejection)),
   );
 }
 
@@ -89,8 +94,6 @@ function requeue(ledger: Ledger, held: Held[]): void {
   const unqueued = held.filter(({ pending, rejection }) => pending === undefined || rejection);
   ledger.hold(unqueued.map((each) => ({ ...each, pending: each.pending ?? 0, rejection: undefined })));
 }
-
-const unsentOf = (ledger: Ledger): Held[] => ledger.folders().flatMap((folder) => [...folder.unsent]);
 
 export interface QueueSummary {
   /** What the person did that the server does not have yet, in actions. */
@@ -100,9 +103,11 @@ export interface QueueSummary {
 
 export function summarise(ledger: Ledger): QueueSummary {
   const summary: QueueSummary = { pending: 0, rejected: [] };
-  for (const { record, pending = 0, rejection } of unsentOf(ledger)) {
-    if (rejection) summary.rejected.push({ record, reason: rejection });
-    else summary.pending += pending;
+  for (const { unsent } of ledger.folders()) {
+    for (const { record, pending = 0, rejection } of unsent) {
+      if (rejection) summary.rejected.push({ record, reason: rejection });
+      else summary.pending += pending;
+    }
   }
   return summary;
 }
