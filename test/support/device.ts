@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { offersOf } from '@/core/conflicts';
 import type { ProjectDetails } from '@/core/forms';
+import type { StoreAdapters } from '@/core/ports/adapters';
 import type { AppPhase, Feel } from '@/core/ports/device';
 import { SyncFailure, type Session, type SyncServer } from '@/core/ports/sync';
 import type { WidgetSnapshot } from '@/core/ports/widgets';
@@ -9,7 +10,7 @@ import type { SyncRecord } from '@/core/records';
 import { rowOf } from '@/core/work';
 import { createMemoryServer } from '@/dev/sync/memoryServer';
 import { createScriptedRecognizer } from '@/dev/voice/scriptedRecognizer';
-import { openStores, type StoreAdapters } from '@/stores/stores';
+import { openStores } from '@/stores/stores';
 import { summarise } from '@/stores/sync/queue';
 
 import { createMemoryStorage, never, type MemoryStorage } from './memoryStorage';
