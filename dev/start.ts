@@ -13,7 +13,8 @@ concurrently(
     {
       name: 'app',
       command: 'expo start dev --web --localhost --port 8081',
-      env: { ...EXPO_ENV, BROWSER: 'none' },
+      // Metro cannot serve a lazy chunk from above its root, so development uses one bundle.
+      env: { ...EXPO_ENV, BROWSER: 'none', EXPO_NO_METRO_LAZY: '1' },
     },
     { name: 'server', command: 'tsx dev/server/main.ts' },
   ],

@@ -50,7 +50,7 @@ function Face(): ReactNode {
         <VoiceIndicator />
       </View>
       {editable && !locked ? (
-        <Text variant="giant" tone="onAccent">
+        <Text variant="giant" tone="onAccent" style={styles.plusOne}>
           +1
         </Text>
       ) : (
@@ -98,6 +98,7 @@ const useStyles = themed((colors) => ({
   },
   end: { flexGrow: 1, flexBasis: 0, alignSelf: 'stretch', minHeight: 'auto' },
   foot: { justifyContent: 'flex-end' },
+  plusOne: { fontVariant: ['proportional-nums'] },
   symbol: { paddingVertical: 20 },
   centred: { maxWidth: '100%', textAlign: 'center' },
 }));
