@@ -7,6 +7,10 @@ import { isVersioned } from './versions';
 /** Keeps a page within the device's time-out on a poor connection. A larger record comes alone. */
 export const MAX_PAGE_BYTES = 1_000_000;
 
+/** A Tally of about 7,500 counters. Listing all that is wrong with a larger record could exhaust memory. */
+const MAX_RECORD_BYTES = 1_000_000;
+const TOO_LARGE = `This is too large to sync. The limit is ${MAX_RECORD_BYTES} bytes.`;
+
 // A reason quotes the path of the field at fault, and the sender chooses the keys in that path.
 const MAX_PATH_LENGTH = 120;
 
@@ -37,6 +41,7 @@ export function push(ledger: Ledger, batch: unknown[], now: number): PushAnswer 
   }
 
   batch.forEach((candidate, index) => {
+    if (bytesAsJson(candidate) > MAX_RECORD_BYTES) return void rejected.push({ index, reason: TOO_LARGE });
     const parsed = syncRecord.safeParse(candidate);
     if (parsed.success) take(parsed.data);
     else rejected.push({ index, reason: reasonFor(parsed.error.issues) });
@@ -68,6 +73,15 @@ export function pull(ledger: Ledger, since: number): PullAnswer {
 /** Whether a pull may be held. A cursor past the last rev is from another epoch, which is news in itself. */
 export function isUpToDate(ledger: Pick<Ledger, 'lastRev'>, since: number): boolean {
   return since === ledger.lastRev;
+}
+
+export function bytesAsJson(value: unknown): number {
+  try {
+    return new TextEncoder().encode(JSON.stringify(value)).length;
+  } catch {
+    // JSON can be parsed to a depth at which it can no longer be written.
+    return Infinity;
+  }
 }
 
 /** The first thing wrong with an input, as "field: message". */

@@ -1,4 +1,4 @@
-import { isUpToDate, pull, push, type Ledger } from '@/core/exchange';
+import { bytesAsJson, isUpToDate, pull, push, type Ledger } from '@/core/exchange';
 import { MAX_PUSH_BYTES, PAGE_SIZE } from '@/core/limits';
 import { SyncFailure, type Session, type SyncServer } from '@/core/ports/sync';
 
@@ -82,10 +82,10 @@ export function createMemoryServer({ now = Date.now, timeoutMs = 15_000 }: Optio
       },
       push: (batch) =>
         call(token, (account) => {
-          const body = JSON.stringify({ records: batch });
-          if (batch.length > PAGE_SIZE || bytesIn(body) > MAX_PUSH_BYTES) throw new SyncFailure('error');
+          const bytes = bytesAsJson({ records: batch });
+          if (batch.length > PAGE_SIZE || bytes > MAX_PUSH_BYTES) throw new SyncFailure('error');
           release(account);
-          return push(ledgerOf(account), JSON.parse(body).records, now());
+          return push(ledgerOf(account), JSON.parse(JSON.stringify(batch)), now());
         }),
       signOut: () =>
         call(token, (account) => {
@@ -134,7 +134,7 @@ function ledgerOf(account: Account): Ledger {
         const key = `${record.entity}:${record.id}`;
         const json = JSON.stringify(record);
         rows.delete(key);
-        rows.set(key, { rev, json, bytes: bytesIn(json) });
+        rows.set(key, { rev, json, bytes: bytesAsJson(record) });
       }
       account.lastRev = newLastRev;
     },
@@ -143,10 +143,6 @@ function ledgerOf(account: Account): Ledger {
 
 function copyOf(contents: Contents | undefined): Contents {
   return { lastRev: contents?.lastRev ?? 0, rows: new Map(contents?.rows) };
-}
-
-function bytesIn(text: string): number {
-  return new TextEncoder().encode(text).length;
 }
 
 function release(account: Account): void {

@@ -15,7 +15,7 @@ export interface Mailer {
 export function createMailer({ SMTP_URL, MAIL_FROM }: Settings, log: Logger): Mailer {
   const transport = createTransport({
     url: SMTP_URL,
-    requireTLS: !isLoopback(SMTP_URL),
+    requireTLS: !isLoopback(SMTP_URL) && new URL(SMTP_URL).searchParams.get('requireTLS') !== 'false',
     dnsTimeout: TIMEOUT_MS,
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,

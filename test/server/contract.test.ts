@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
@@ -137,11 +137,16 @@ describe.each(Object.entries(subjects))('%s', (_name, start) => {
     expect(await tablet.pull(page.cursor)).toMatchObject({ records: [taps.at(-1), undone], more: false });
   });
 
-  it('pages by bytes, and sends a record larger than a page alone', async () => {
+  it('pages by bytes, and rejects a record larger than a page', async () => {
     const wordy = times(50, () => project({ notes: '👩‍👩‍👧'.repeat(2000) }));
     const [count] = Object.values(at40.counts);
-    const huge = { ...at40, counts: Object.fromEntries(times(10_000, () => [randomUUID(), count!])) };
-    await phone.push([huge, ...wordy]);
+    const [huge, tooHuge] = [7800, 8200].map((counters) => ({
+      ...at40,
+      counts: Object.fromEntries(times(counters, () => [randomUUID(), count!])),
+    }));
+    expect((await phone.push([tooHuge!, huge!, ...wordy])).rejected).toEqual([
+      { index: 0, reason: 'This is too large to sync. The limit is 1000000 bytes.' },
+    ]);
     const first = await tablet.pull(0);
     const second = await tablet.pull(first.cursor);
     expect(first.records).toEqual([huge]);

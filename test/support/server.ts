@@ -9,6 +9,7 @@ import { promisify } from 'node:util';
 
 import type { Session } from '@/core/ports/sync';
 import { startInbox, type Mail } from '@/dev/server/inbox';
+import { scripts } from '@/package.json';
 
 const ROOT = join(__dirname, '../..');
 const FROM_SOURCE = ['--import', 'tsx', 'server/main.ts'];
@@ -28,7 +29,7 @@ export function runServerCommand(args: string[], settings: Settings) {
 
 /**
  * The real server in a process of its own, on a temporary SQLite file and with a real SMTP inbox.
- * `built` runs dist/server instead of the source.
+ * `built` runs dist/server as `npm start` does, instead of the source.
  */
 export async function startTestServer({ webDir, built }: { webDir?: string; built?: boolean } = {}) {
   const folder = await mkdtemp(join(tmpdir(), 'hookrow-'));
@@ -54,8 +55,13 @@ export async function startTestServer({ webDir, built }: { webDir?: string; buil
   const read = new Set<Mail>();
 
   async function start() {
-    const env = settings as Settings as NodeJS.ProcessEnv;
-    child = spawn(process.execPath, built ? ['dist/server/main.js'] : FROM_SOURCE, { cwd: ROOT, env });
+    const options = {
+      cwd: ROOT,
+      env: { PATH: process.env.PATH, ...settings } as Settings as NodeJS.ProcessEnv,
+    };
+    child = built
+      ? spawn(scripts.start, { ...options, shell: true })
+      : spawn(process.execPath, FROM_SOURCE, options);
     closed = once(child, 'close');
     const kill = () => child.kill('SIGKILL');
     process.once('exit', kill);
