@@ -48,6 +48,8 @@ const useStyles = themed((colors) => ({
     maxWidth: 380,
     gap: 8,
     padding: 22,
+    borderWidth: 1,
+    borderColor: colors.inset,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.page,
   },

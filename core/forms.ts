@@ -6,6 +6,9 @@ import { textUpTo } from './records';
 import { fold, tidy } from './text';
 import { counterName, type Work } from './work';
 
+// The web app's content security policy forbids the code that zod would otherwise generate.
+z.config({ jitless: true });
+
 type Field<T> = z.ZodType<T, string>;
 
 const line = (limit: number, whenEmpty: string): Field<string> =>

@@ -3,8 +3,6 @@ import type { GestureResponderEvent } from 'react-native';
 
 import { AppContext } from './appContext';
 
-export const LOCKED_HINT = 'Locked. Hold the lock to unlock.';
-
 /** False for a press that came from a keyboard or a screen reader. */
 export function isTouch({ nativeEvent }: GestureResponderEvent): boolean {
   return 'detail' in nativeEvent ? nativeEvent.detail !== 0 : 'changedTouches' in nativeEvent;
@@ -15,7 +13,7 @@ export function useTouchGuard(): () => boolean {
   const app = use(AppContext);
   return () => {
     if (!app?.locked$.peek()) return false;
-    app.prompts.toast(LOCKED_HINT);
+    app.prompts.toast('Locked');
     return true;
   };
 }

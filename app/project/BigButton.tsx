@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { countOf, valueOf } from '@/core/chain';
 import { counterName, isEditable, rowOf, type Work } from '@/core/work';
 import { useApp } from '@/helpers/appContext';
-import { themed } from '@/helpers/theme';
+import { themed, useTheme } from '@/helpers/theme';
 import { useTimeAgo } from '@/helpers/useTimeAgo';
 import { useTouchGuard } from '@/helpers/useTouchGuard';
 import { useSitting, useWork } from '@/helpers/useWork';
@@ -41,7 +41,10 @@ function Surface({ children }: PropsWithChildren): ReactNode {
 function Face(): ReactNode {
   const styles = useStyles();
   const { pickedId } = useSitting();
-  const locked = useValue(useApp().locked$);
+  const { locked$, voice } = useApp();
+  const { largeText } = useTheme();
+  const locked = useValue(locked$);
+  const isCrowded = useValue(() => largeText && voice.state$.status.get() !== 'off');
   const editable = useWork(isEditable);
   const name = useWork((work) => counterName(work, pickedId(work)));
   return (
@@ -50,18 +53,23 @@ function Face(): ReactNode {
         <VoiceIndicator />
       </View>
       {editable && !locked ? (
-        <Text variant="giant" tone="onAccent" style={styles.plusOne}>
+        <Text variant={isCrowded ? 'figure' : 'giant'} tone="onAccent" style={styles.plusOne}>
           +1
         </Text>
       ) : (
         <View style={styles.symbol}>
-          <Icon name={editable ? 'locked' : 'finish'} size={72} tone="onAccent" />
+          <Icon name={editable ? 'locked' : 'finish'} size={isCrowded ? 24 : 72} tone="onAccent" />
         </View>
       )}
       <Text variant="header" tone="onAccent" numberOfLines={2} style={styles.centred}>
         {editable ? name : 'Finished'}
       </Text>
       <View style={[styles.end, styles.foot]}>
+        {locked && (
+          <Text variant="banner" tone="onAccent" style={styles.centred}>
+            Hold the lock to unlock
+          </Text>
+        )}
         <LastCounted />
       </View>
     </View>
@@ -99,6 +107,6 @@ const useStyles = themed((colors) => ({
   end: { flexGrow: 1, flexBasis: 0, alignSelf: 'stretch', minHeight: 'auto' },
   foot: { justifyContent: 'flex-end' },
   plusOne: { fontVariant: ['proportional-nums'] },
-  symbol: { paddingVertical: 20 },
+  symbol: { paddingVertical: 12 },
   centred: { maxWidth: '100%', textAlign: 'center' },
 }));

@@ -13,7 +13,14 @@ import { useVoiceBanner } from './useVoiceBanner';
 
 function useMarkerBanner(): BannerProps | null {
   const { markers } = useSitting().state$;
-  const due = useValue(markers);
+  // A marker may be edited or deleted while its banner is up.
+  const due = useWork((work) =>
+    markers
+      .get()
+      .flatMap(({ marker: { id }, row }) =>
+        work.markers.filter((marker) => marker.id === id).map((marker) => ({ marker, row })),
+      ),
+  );
   if (!due[0]) return null;
   const text = due.map(({ marker, row }) => `Row ${row}: ${markerText(marker)}`).join(' · ');
   return { icon: 'marker', colour: due[0].marker.colour, text, onDismiss: () => markers.set([]) };

@@ -18,13 +18,15 @@ export function Instructions(): ReactNode {
   const go = useGo();
   const lines = useWork(guidanceLines);
   const invites = useWork((work) => isEditable(work) && work.steps.length === 0);
-  const lineHeight = LINE_HEIGHT * useTheme().fontScale;
+  const { fontScale, largeText } = useTheme();
+  const lineHeight = LINE_HEIGHT * fontScale;
+  const fewestLines = largeText ? 2 : 1;
   const [room, setRoom] = useState(0);
-  const linesEach = Math.max(1, Math.floor(room / lineHeight / Math.max(1, lines.length)));
+  const linesEach = Math.max(fewestLines, Math.floor(room / lineHeight / Math.max(1, lines.length)));
 
   return (
     <View
-      style={[styles.zone, { minHeight: Math.max(TOUCH, lines.length * lineHeight) }]}
+      style={[styles.zone, { minHeight: Math.max(TOUCH, lines.length * fewestLines * lineHeight) }]}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
     >
       {lines.length > 0 && (
@@ -36,7 +38,7 @@ export function Instructions(): ReactNode {
           {lines.map(({ key, lead, text, isNext }) => (
             <Text key={key} numberOfLines={linesEach}>
               <Text tone={isNext ? 'accentText' : 'body'} style={styles.lead}>
-                {lead}
+                {`${lead}:`}
               </Text>
               {` ${text.replace(/\s+/g, ' ')}`}
             </Text>

@@ -7,20 +7,19 @@ import { Icon } from '@/components/Icon';
 import { toggleProps } from '@/components/Press';
 import { useRoundStyles } from '@/components/RoundButton';
 import { useApp } from '@/helpers/appContext';
-import { isTouch, LOCKED_HINT, useTouchGuard } from '@/helpers/useTouchGuard';
+import { isTouch, useTouchGuard } from '@/helpers/useTouchGuard';
 
 const HOLD_MS = 1000;
 
 export function LockButton(): ReactNode {
   const round = useRoundStyles();
-  const { locked$, prompts, feel } = useApp();
+  const { locked$, feel } = useApp();
   const locked = useValue(locked$);
   const isLocked = useTouchGuard();
 
   function toggle(): void {
     locked$.set(!locked);
     feel('back');
-    prompts.toast(locked ? 'Unlocked' : LOCKED_HINT);
   }
 
   // The back swipe is a touch too.
@@ -35,7 +34,7 @@ export function LockButton(): ReactNode {
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={toggle}
       onPress={(event) => (isTouch(event) && isLocked()) || toggle()}
-      onLongPress={locked ? toggle : undefined}
+      onLongPress={toggle}
       delayLongPress={HOLD_MS}
       style={({ pressed }) => [round.round, locked ? round.accent : round.card, pressed && styles.held]}
     >

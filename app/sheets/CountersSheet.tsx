@@ -30,7 +30,7 @@ function ruleText(work: Work, id: string): string {
 function CounterRow({ id, name }: Counter): ReactNode {
   const { prompts, feel } = useApp();
   const { pick, pickedId, move } = useSitting();
-  const { colors } = useTheme();
+  const { colors, largeText } = useTheme();
   const go = useGo();
   const close = useClose();
   const { count, rule, picked, editable, chain } = useWork((work) => ({
@@ -65,7 +65,7 @@ function CounterRow({ id, name }: Counter): ReactNode {
         on={picked}
         icon={picked ? 'check' : 'counters'}
         hue={picked ? hues.mauve : colors.outline}
-        style={fillsCard}
+        style={[fillsCard, largeText && styles.ownLine]}
         onPress={choose}
       >
         <Text variant="heading" tone={picked ? 'accentText' : 'body'}>
@@ -96,4 +96,4 @@ export function CountersSheet(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ hint: { textAlign: 'center' } });
+const styles = StyleSheet.create({ hint: { textAlign: 'center' }, ownLine: { flexBasis: '100%' } });
