@@ -46,10 +46,8 @@ function countsAfter(board: Board, move: Move): Counts {
       return zeroed(counts, chainOf(counts, id));
     case 'pieceDone':
       return finishPiece(board, id);
-    case 'setRepeat': {
-      const link = { max: move.plan.rows, parentCounterId: id, startsAfter: move.plan.startsAfter };
-      return relink(relink(counts, rowId, id, { max: move.plan.repeats }), rowId, rowId, link);
-    }
+    case 'setRepeat':
+      return setRepeat(board, id, move.plan);
     case 'endRepeat': {
       const ended = relink(relink(counts, rowId, rowId, UNLINKED), rowId, id, UNLINKED);
       return zeroed(ended, [id]);
@@ -79,6 +77,13 @@ function restartStitches(counts: Counts): Counts {
     (id) => countOf(counts, id).total > 0 && restartsWithRow(counts, id),
   );
   return zeroed(counts, ids);
+}
+
+function setRepeat({ counts, rowId }: Board, id: string, { rows, repeats, startsAfter }: RepeatPlan): Counts {
+  // The Counters sheet can have linked the repeat counter elsewhere, and with no max it cannot roll over.
+  const free = countOf(counts, rowId).parentCounterId === id ? counts : cutLoose(counts, rowId, id);
+  const limited = relink(free, rowId, id, repeats ? { max: repeats } : UNLINKED);
+  return relink(limited, rowId, rowId, { max: rows, parentCounterId: id, startsAfter });
 }
 
 function finishPiece({ counts, counters }: Board, piecesId: string): Counts {
