@@ -50,7 +50,7 @@ export async function openStores(adapters: StoreAdapters): Promise<Stores> {
   const counting = createCounting(ledger);
   const glances$ = createGlances(ledger);
   const sittings = new Map<string, Sitting>();
-  if (widgets) feedWidgets(glances$, widgets);
+  if (widgets) feedWidgets(glances$, widgets, adapters.lifecycle);
 
   const stores: Stores = {
     cupboard,

@@ -1,5 +1,6 @@
 import type { Observable } from '@legendapp/state';
 
+import type { Lifecycle } from '@/core/ports/device';
 import type { Widgets, WidgetSnapshot } from '@/core/ports/widgets';
 
 import type { Glances } from './glances';
@@ -14,24 +15,24 @@ function snapshotOf({ lists, byId }: Glances): WidgetSnapshot | null {
 }
 
 /** Hands the widgets each new snapshot at once, and in a burst of taps the latest one after a short rest. */
-export function feedWidgets(glances$: Observable<Glances>, widgets: Widgets): void {
+export function feedWidgets(glances$: Observable<Glances>, widgets: Widgets, lifecycle: Lifecycle): void {
   let shown: string | undefined;
-  let isResting = false;
+  let rest: ReturnType<typeof setTimeout> | undefined;
 
   function update(): void {
+    clearTimeout(rest);
+    rest = undefined;
     const snapshot = snapshotOf(glances$.peek());
     const text = JSON.stringify(snapshot);
-    if (isResting || text === shown) return;
+    if (text === shown) return;
     shown = text;
-    isResting = true;
     // A widget that fails must not disturb counting. The next change brings it up to date.
     widgets.show(snapshot).catch(() => undefined);
-    setTimeout(() => {
-      isResting = false;
-      update();
-    }, REST_MS);
+    rest = setTimeout(update, REST_MS);
   }
 
-  glances$.onChange(update);
+  glances$.onChange(() => rest ?? update());
+  // Android stops timers in the background, which is just when the widget comes into view.
+  lifecycle.onPhase(update);
   update();
 }

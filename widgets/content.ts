@@ -2,9 +2,9 @@ import type { WidgetSnapshot } from '@/core/ports/widgets';
 
 export interface ProjectContent {
   name: string;
-  /** "1,250" */
+  /** "1250" */
   count: string;
-  /** "Row 1,250" */
+  /** "Row 1250" */
   row: string;
   /** "38%", or a dash for a project with no target. */
   percent: string;
@@ -26,7 +26,7 @@ export function contentOf(snapshot: WidgetSnapshot | null): WidgetContent {
   if (!snapshot) return { url: 'hookrow://new', label: 'Start a project' };
 
   const { projectId, name, row, percent, detail, instruction } = snapshot;
-  const count = row.toLocaleString('en-US');
+  const count = String(row);
   const done = percent === null ? '' : `${percent}%`;
   return {
     url: `hookrow://project/${encodeURIComponent(projectId)}`,

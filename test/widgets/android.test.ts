@@ -87,7 +87,7 @@ test('with no project it offers to start one', async () => {
 });
 
 test('the largest row and whole lines of the longest texts fit, at any size of widget and text', async () => {
-  // "Row 999,999" and a line, measured in Figtree's own tables as a share of the text size.
+  // "Row 999999" and a line, measured in Figtree's own tables as a share of the text size.
   const [ROW_WIDTH, LINE] = [6.117, 1.2];
   const sizes = fc.record({
     width: fc.integer({ min: 250, max: 700 }),
@@ -101,7 +101,7 @@ test('the largest row and whole lines of the longest texts fit, at any size of w
     fc.asyncProperty(sizes, async ({ fontScale, ...size }) => {
       const { light } = await draw(longest, { ...medium, ...size }, fontScale);
       const [figures, well] = light.children[0].children;
-      expect(find(figures, 'Row 999,999').fontSize * ROW_WIDTH).toBeLessThan(figures.props.width);
+      expect(find(figures, 'Row 999999').fontSize * ROW_WIDTH).toBeLessThan(figures.props.width);
       expect(find(figures, longest.name)).toMatchObject({ maxLines: 1, truncate: 'END' });
       expect(linesHeight(figures)).toBeLessThan(figures.props.height);
       expect(linesHeight(well) + 2 * well.props.padding.top).toBeLessThan(well.props.height);

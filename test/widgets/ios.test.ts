@@ -133,7 +133,7 @@ test('the largest row may shrink, while the longest texts are limited in lines',
     views
       .filter((view) => flatten(view).some(({ props }) => props.text === text))
       .flatMap((view) => view.props.modifiers ?? []);
-  expect(modifiersOver('Row 999,999')).toContainEqual({ $type: 'minimumScaleFactor', factor: 0.3 });
+  expect(modifiersOver('Row 999999')).toContainEqual({ $type: 'minimumScaleFactor', factor: 0.3 });
   expect(modifiersOver(longest.name)).toContainEqual({ $type: 'lineLimit', limit: 1 });
   expect(modifiersOver(longest.instruction)).toContainEqual({ $type: 'lineLimit', limit: 7 });
 });
