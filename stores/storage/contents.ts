@@ -13,7 +13,7 @@ export interface Contents {
   unreadable: string[];
   placeOf(key: string): string;
   sizeOf(key: string): number;
-  /** Sets keys in the order given, then removes those with no text. */
+  /** Removes the keys that have no text. */
   write(changes: { key: string; text: string | undefined }[]): Promise<void>;
 }
 

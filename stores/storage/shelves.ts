@@ -40,7 +40,7 @@ export function createShelves(cupboard: Cupboard, newId: () => string): Shelves 
   function assign(shelf: string, owner: string | null): string {
     const former = owners.get(shelf);
     owners.set(shelf, owner);
-    if (former) vault.put(ownerKey(shelf, former), () => undefined);
+    if (former) vault.put(ownerKey(shelf, former), () => undefined, { turn: 'release', holdsBack: 'viewer' });
     if (owner)
       vault.put(ownerKey(shelf, owner), () => true, { turn: 'owner', holdsBack: `project/${shelf}/` });
     return shelf;

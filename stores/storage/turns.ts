@@ -4,9 +4,18 @@ import type { SyncRecord } from '@/core/records';
  * The order in which keys are written, so that a write may stop after any of them: what a change rests on
  * goes before it, and what it takes away goes after.
  */
-const TURNS = ['owner', 'history', 'record', 'tally', 'deletion', 'answer', 'rest'] as const;
+export const TURNS = [
+  'owner',
+  'history',
+  'record',
+  'tally',
+  'deletion',
+  'answer',
+  'release',
+  'rest',
+] as const;
 
-export type Turn = (typeof TURNS)[number];
+type Turn = (typeof TURNS)[number];
 
 export interface Order {
   turn: Turn;

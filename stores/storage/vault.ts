@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '@/core/ports/device';
 
 import type { Contents } from './contents';
 import { seal } from './envelope';
-import { byTurn, type Order } from './turns';
+import { byTurn, TURNS, type Order } from './turns';
 
 const RETRY_MS = 2000;
 const LAST: Order = { turn: 'rest', holdsBack: '' };
@@ -53,8 +53,12 @@ export function createVault(
     }).sort((a, b) => byTurn(a.request, b.request));
   }
 
+  /** A call for each turn. Within one call iOS keeps no order, and it and browsers go on past a failed key. */
   async function write(writes: Write[]): Promise<void> {
-    await contents.write(writes);
+    for (const turn of TURNS) {
+      const due = writes.filter(({ request }) => request.turn === turn);
+      if (due.length > 0) await contents.write(due);
+    }
     for (const { key, request } of writes) if (unsaved.get(key) === request) unsaved.delete(key);
   }
 
@@ -114,7 +118,7 @@ export function createVault(
   function flush(): void {
     clearTimeout(retry);
     hasNews = true;
-    // A microtask later, so that the keys of one action go in one write.
+    // A microtask later, so that the keys of one action are written together.
     draining ??= Promise.resolve().then(drain);
   }
 

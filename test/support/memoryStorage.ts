@@ -7,7 +7,10 @@ const FULL = new Error('The storage is full.');
 /** What a killed app gets for an answer. */
 export const never = () => new Promise<never>(() => {});
 
-/** A device's storage. Like a browser's or an iPhone's it writes key by key, so a write can stop halfway. */
+/**
+ * A device's storage. As in a browser or on an iPhone, one call is no transaction: it can be killed halfway, it
+ * goes on past a key that fails, and it need not keep its keys in order.
+ */
 export function createMemoryStorage(entries: Iterable<readonly [string, string]> = []) {
   const values = new Map(entries);
   let life = { keysLeft: Infinity, killed: false };
@@ -45,15 +48,13 @@ export function createMemoryStorage(entries: Iterable<readonly [string, string]>
 
       async function write(changes: [string, string | undefined][]) {
         if (storage.delayMs > 0) await new Promise((resolve) => setTimeout(resolve, storage.delayMs));
-        for (const [key, value] of changes) {
+        let failure: Error | undefined;
+        for (const [key, value] of changes.toReversed()) {
           run.killed ||= run.keysLeft-- <= 0;
           if (run.killed) return never();
-          if (storage.failsToWrite(key)) throw new Error('The write failed.');
-          if (value === undefined) values.delete(key);
-          else if (fits(key, value)) values.set(key, value);
-          else throw FULL;
-          storage.onWrite(key, value);
+          failure = writeKey(key, value) ?? failure;
         }
+        if (failure) throw failure;
       }
 
       return {
@@ -68,6 +69,14 @@ export function createMemoryStorage(entries: Iterable<readonly [string, string]>
       };
     },
   };
+
+  function writeKey(key: string, value: string | undefined): Error | undefined {
+    if (storage.failsToWrite(key)) return new Error('The write failed.');
+    if (value === undefined) values.delete(key);
+    else if (fits(key, value)) values.set(key, value);
+    else return FULL;
+    storage.onWrite(key, value);
+  }
 
   function fits(key: string, value: string): boolean {
     const growth = value.length - (values.get(key)?.length ?? -key.length);

@@ -116,7 +116,8 @@ describe('the live loop', () => {
       await wait(600);
       calls.length = 0;
       await device.account.signOut();
-      expect([vi.getTimerCount(), device.listenerCount()]).toEqual([0, 0]);
+      expect(vi.getTimerCount()).toBe(0);
+      expect(device.listenerCount()).toBe((await openDevice()).listenerCount());
       device.tap(id);
       await wait(60_000);
       expect(calls).toEqual(['signOut']);

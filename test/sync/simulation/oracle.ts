@@ -64,6 +64,7 @@ function lookOf(record: VersionedRecord) {
 export function createOracle() {
   const nodes = new Map<string, Node>();
   const declined: VersionedRecord[] = [];
+  const lastDeletes = new Map<string, number>();
   const nodeOf = (record: VersionedRecord) =>
     nodes.get(versionKey(record)) ?? assert.fail(`Nobody wrote ${versionKey(record)}`);
 
@@ -91,6 +92,10 @@ export function createOracle() {
   /** Every saved version is built on, offered back or declined, or reads the same as a later one that is. */
   function checkNothingLost(device: Device, isOwn: (projectId: string) => boolean) {
     const current = versionsOn(device);
+    for (const record of current) {
+      assert.equal(record.deletedAt, lastDeletes.get(recordKey(record)), 'Lost a delete or a Restore');
+    }
+
     const deleted = new Set(current.filter((record) => record.deleted).map(recordKey));
     const waiting = Object.values(device.ledger.works$.peek()).flatMap(({ project, conflicts }) => [
       ...device.offers(project.id).map(({ conflict }) => conflict),
@@ -131,7 +136,10 @@ export function createOracle() {
     watch,
     checkNothingLost,
     checkSum,
-    noteSaved: (record: VersionedRecord) => void (nodeOf(record).isSaved = true),
+    noteSaved(record: VersionedRecord) {
+      nodeOf(record).isSaved = true;
+      lastDeletes.set(recordKey(record), Math.max(record.deletedAt, lastDeletes.get(recordKey(record)) ?? 0));
+    },
   };
 }
 
