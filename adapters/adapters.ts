@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-
 import type { Adapters } from '@/core/ports/adapters';
 import type { SyncServer } from '@/core/ports/sync';
 
@@ -31,7 +29,7 @@ function connectLazily(serverUrl: string, token: string): SyncServer {
 
 export function createAdapters(serverUrl = platform.serverUrl ?? ''): Adapters {
   return {
-    clock: { now: Date.now, newId: randomUUID },
+    clock: { now: Date.now, newId: platform.newId },
     storage,
     haptics,
     lifecycle,

@@ -1,12 +1,14 @@
 import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 
 import type { TabLock } from '@/core/ports/device';
 
-/** What only a phone, or only a browser, has. */
+/** What differs between a phone and a browser. */
 export interface PlatformParts {
   /** Absent in a phone build that was given no server. */
   serverUrl?: string;
+  newId: () => string;
   openSettings?: () => void;
   tabLock?: TabLock;
   followReleases?: () => void;
@@ -14,5 +16,6 @@ export interface PlatformParts {
 
 export const platform: PlatformParts = {
   serverUrl: Constants.expoConfig?.extra?.serverUrl as string | undefined,
+  newId: randomUUID,
   openSettings: () => void Linking.openSettings(),
 };

@@ -4,6 +4,7 @@ import { createTabLock } from './tabLock';
 
 export const platform: PlatformParts = {
   serverUrl: location.origin,
+  newId: () => crypto.randomUUID(),
   tabLock: createTabLock(),
   followReleases,
 };

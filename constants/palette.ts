@@ -1,52 +1,48 @@
-import { flavors } from '@catppuccin/palette';
-
-const latte = flavors.latte.colors;
-const mocha = flavors.mocha.colors;
-
-// The colours that Latte does not name are its own, darkened until they have a contrast of 4.5 as text.
+// Catppuccin Latte and Mocha. Their package would add 10 kB to the first load, so a test holds these to it.
+// Latte's mauve and red are darkened where they are text, for a contrast of 4.5.
 export const light = {
-  accent: latte.mauve.hex,
+  accent: '#8839ef',
   onAccent: '#ffffff',
   accentText: '#7531ce',
   /** The accent, thinned over a card. */
   tint: '#e7d7fc',
-  page: latte.base.hex,
-  sidebar: latte.mantle.hex,
+  page: '#eff1f5',
+  sidebar: '#e6e9ef',
   card: '#ffffff',
-  inset: latte.mantle.hex,
-  body: latte.text.hex,
-  secondary: latte.subtext1.hex,
-  outline: latte.overlay1.hex,
+  inset: '#e6e9ef',
+  body: '#4c4f69',
+  secondary: '#5c5f77',
+  outline: '#8c8fa1',
   destructive: '#b00d30',
 };
 
 export type Palette = typeof light;
 
 export const dark: Palette = {
-  accent: mocha.mauve.hex,
-  onAccent: mocha.crust.hex,
-  accentText: mocha.mauve.hex,
+  accent: '#cba6f7',
+  onAccent: '#11111b',
+  accentText: '#cba6f7',
   tint: '#48435f',
-  page: mocha.base.hex,
-  sidebar: mocha.mantle.hex,
-  card: mocha.surface0.hex,
-  inset: mocha.surface1.hex,
-  body: mocha.text.hex,
-  secondary: mocha.subtext1.hex,
-  outline: mocha.overlay1.hex,
-  destructive: mocha.red.hex,
+  page: '#1e1e2e',
+  sidebar: '#181825',
+  card: '#313244',
+  inset: '#45475a',
+  body: '#cdd6f4',
+  secondary: '#bac2de',
+  outline: '#7f849c',
+  destructive: '#f38ba8',
 };
 
 /** Icon badges and marker swatches, the same in light and dark. */
 export const hues = {
-  mauve: latte.mauve.hex,
-  pink: latte.pink.hex,
-  red: latte.red.hex,
-  peach: latte.peach.hex,
-  yellow: latte.yellow.hex,
-  green: latte.green.hex,
-  teal: latte.teal.hex,
-  blue: latte.blue.hex,
+  mauve: '#8839ef',
+  pink: '#ea76cb',
+  red: '#d20f39',
+  peach: '#fe640b',
+  yellow: '#df8e1d',
+  green: '#40a02b',
+  teal: '#179299',
+  blue: '#1e66f5',
 };
 
 export const SCRIM = 'rgba(10, 10, 16, 0.55)';
