@@ -3,8 +3,23 @@ import { useEffect } from 'react';
 import { COUNTING_KEYS, PRESS_KEYS } from '@/constants/keys';
 import type { UsePedal } from '@/core/ports/device';
 
-const otherFocusedControl = (): HTMLElement | null =>
-  document.querySelector(':is(button, input, select, [role=tab]):focus:not([data-counts], :disabled)');
+const CONTROL = ':is(button, input, select, [role=tab])';
+
+// A touched control keeps focus, or gets it back from its sheet. A pedal that sends Enter must not press it.
+let touched: Element | null = null;
+addEventListener(
+  'pointerdown',
+  ({ target }) => {
+    if (target instanceof Element && target.closest('#root')) touched = target.closest('button, [role=tab]');
+  },
+  true,
+);
+addEventListener('keydown', ({ key }) => key === 'Tab' && (touched = null), true);
+
+function isForAnotherControl(key: string): boolean {
+  const focused = document.querySelector(`${CONTROL}:focus:not([data-counts], :disabled)`);
+  return PRESS_KEYS.includes(key) && focused !== null && focused !== touched;
+}
 
 export const usePedal: UsePedal = (active, onPedal) => {
   useEffect(() => {
@@ -15,20 +30,22 @@ export const usePedal: UsePedal = (active, onPedal) => {
     function onKey(event: KeyboardEvent): void {
       const key = event.key === ' ' ? 'Space' : event.key;
       if (!COUNTING_KEYS.includes(key) || event.altKey || event.ctrlKey || event.metaKey) return;
-      if (PRESS_KEYS.includes(key) && otherFocusedControl()) return;
+      if (isForAnotherControl(key)) return;
       // Left to itself, the browser would also click the big button, over and over while Enter is held.
       event.preventDefault();
+      releaseTouched();
       if (event.type === 'keydown' && !event.repeat) onPedal();
-    }
-
-    // A touched control keeps focus, so after a touch on Undo a pedal that sends Enter would go on undoing.
-    function releaseFocus(event: MouseEvent): void {
-      if (event.detail > 0) setTimeout(() => listening.signal.aborted || otherFocusedControl()?.blur());
     }
 
     addEventListener('keydown', onKey, options);
     addEventListener('keyup', onKey, options);
-    addEventListener('click', releaseFocus, options);
+    addEventListener('click', () => setTimeout(() => listening.signal.aborted || releaseTouched()), options);
     return () => listening.abort();
   }, [active, onPedal]);
 };
+
+/** Once it has let go, the control takes keys again when it is given focus on purpose. */
+function releaseTouched(): void {
+  if (touched instanceof HTMLElement) touched.blur();
+  touched = null;
+}

@@ -33,7 +33,7 @@ export function Banner({ icon, text, colour, actions = [], onDismiss }: BannerPr
     <View role="alert" style={[styles.banner, { borderColor }]}>
       <View style={styles.content}>
         <View style={[styles.message, (largeText || actions.length > 1) && styles.longMessage]}>
-          <Icon name={icon} size={16} colour={borderColor} />
+          {!largeText && <Icon name={icon} size={16} colour={borderColor} />}
           <Text variant="banner" style={styles.text}>
             {text}
           </Text>
@@ -67,7 +67,7 @@ const useStyles = themed((colors) => ({
   message: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 130,
+    flexBasis: 110,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

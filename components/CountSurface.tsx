@@ -2,6 +2,7 @@ import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
 
 import { SWIPE_DISTANCE } from '@/constants/sizes';
+import { isStrayTap } from '@/helpers/strayTap';
 import { isTouch } from '@/helpers/useTouchGuard';
 
 export interface CountSurfaceProps extends PropsWithChildren {
@@ -16,8 +17,9 @@ export function CountSurface({ label, disabled, onCount, children }: CountSurfac
 
   function release(event: GestureResponderEvent): void {
     const { pageX, pageY } = event.nativeEvent;
+    const isSwipe = Math.hypot(pageX - start.current.x, pageY - start.current.y) > SWIPE_DISTANCE;
     if (!isTouch(event)) onCount(false);
-    else if (Math.hypot(pageX - start.current.x, pageY - start.current.y) <= SWIPE_DISTANCE) onCount(true);
+    else if (!isSwipe && !isStrayTap(event)) onCount(true);
   }
 
   return (

@@ -1,6 +1,7 @@
 import { useRef, type CSSProperties, type PointerEvent, type ReactNode } from 'react';
 
 import { SWIPE_DISTANCE } from '@/constants/sizes';
+import { isStrayTap } from '@/helpers/strayTap';
 
 import type { CountSurfaceProps } from './CountSurface';
 
@@ -33,21 +34,15 @@ export function CountSurface({ label, disabled, onCount, children }: CountSurfac
     currentTarget.style.opacity = '0.82';
   }
 
-  function end({
-    type,
-    pointerId,
-    clientX,
-    clientY,
-    timeStamp,
-    currentTarget,
-  }: PointerEvent<HTMLElement>): void {
+  function end(event: PointerEvent<HTMLElement>): void {
+    const { type, pointerId, clientX, clientY, timeStamp, currentTarget } = event;
     const start = press.current;
     if (start?.id !== pointerId) return;
     press.current = null;
     releasedAt.current = timeStamp;
     currentTarget.style.opacity = '';
-    if (type === 'pointerup' && Math.hypot(clientX - start.x, clientY - start.y) <= SWIPE_DISTANCE)
-      onCount(true);
+    const isSwipe = Math.hypot(clientX - start.x, clientY - start.y) > SWIPE_DISTANCE;
+    if (type === 'pointerup' && !isSwipe && !isStrayTap(event)) onCount(true);
   }
 
   return (
@@ -63,7 +58,9 @@ export function CountSurface({ label, disabled, onCount, children }: CountSurfac
       onPointerLeave={end}
       onContextMenu={(event) => event.preventDefault()}
       // A click with no touch before it comes from a screen reader.
-      onClick={({ timeStamp }) => timeStamp - releasedAt.current > CLICK_LAG_MS && onCount(false)}
+      onClick={({ detail, timeStamp }) =>
+        (detail === 0 || timeStamp - releasedAt.current > CLICK_LAG_MS) && onCount(false)
+      }
     >
       {children}
     </button>

@@ -20,32 +20,37 @@ export interface DragRowProps<T> {
 interface Props<T> {
   items: T[];
   rowHeight: number;
+  /** The index of the row that is in view when the list opens. */
+  opensAt: number;
   Row: ComponentType<DragRowProps<T>>;
   onMove(item: T, to: number): void;
 }
 
 interface Hand {
+  touch(y: number): void;
   lift(index: number): void;
-  move(distance: number): void;
+  move(y: number): void;
   drop(done: boolean): void;
 }
 
 /** A list whose rows are dragged into order. Rows have one height, so it draws only those near the screen. */
-export function DragList<T extends { id: string }>({ items, rowHeight, Row, onMove }: Props<T>): ReactNode {
+export function DragList<T extends { id: string }>(props: Props<T>): ReactNode {
+  const { items, rowHeight, opensAt, Row, onMove } = props;
   const list = useRef<FlatList<T>>(null);
-  const view = useRef({ scrolled: 0, height: 0, liftedAt: 0, top: 0 });
+  const view = useRef({ scrolled: 0, height: 0, rows: 0, touchedAt: 0, liftedAt: 0, top: 0 });
   const [top] = useState(() => new Animated.Value(0));
   const [drag, setDrag] = useState<{ from: number; to: number; dropped?: boolean } | null>(null);
   const dragged = drag && items[drag.from];
   const isDragging = drag !== null;
 
   const hand = useMemo<Hand>(() => {
-    const move = (distance: number): void =>
-      top.setValue((view.current.top = view.current.liftedAt + distance));
+    const move = (y: number): void =>
+      top.setValue((view.current.top = view.current.liftedAt + y - view.current.touchedAt));
     return {
+      touch: (y) => (view.current.touchedAt = y),
       lift(index) {
         view.current.liftedAt = index * rowHeight - view.current.scrolled;
-        move(0);
+        move(view.current.touchedAt);
         setDrag({ from: index, to: index });
       },
       move,
@@ -69,6 +74,15 @@ export function DragList<T extends { id: string }>({ items, rowHeight, Row, onMo
     return () => clearInterval(timer);
   }, [drag, dragged, items.length, onMove, rowHeight]);
 
+  /** Brings the opening row into view, and later each row that is added. */
+  function followRows(): void {
+    const { rows } = view.current;
+    const index = rows === 0 ? opensAt : items.length;
+    view.current.rows = items.length;
+    if (items.length > rows && index > 1)
+      list.current?.scrollToOffset({ offset: (index - 1) * rowHeight, animated: false });
+  }
+
   function shiftOf(index: number): number | 'lifted' {
     if (!drag) return 0;
     if (index === drag.from) return 'lifted';
@@ -88,6 +102,7 @@ export function DragList<T extends { id: string }>({ items, rowHeight, Row, onMo
         {...(isDragging && { windowSize: 61 })}
         getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
         onScroll={({ nativeEvent }) => (view.current.scrolled = nativeEvent.contentOffset.y)}
+        onContentSizeChange={followRows}
         scrollEventThrottle={16}
         renderItem={({ item, index }) => (
           <Slot {...{ item, index, rowHeight, Row, hand }} shift={shiftOf(index)} />
@@ -116,8 +131,9 @@ function PlainSlot<T>({ item, index, shift, rowHeight, Row, hand }: SlotProps<T>
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(2)
+    .onBegin(({ absoluteY }) => hand.touch(absoluteY))
     .onStart(() => hand.lift(index))
-    .onUpdate(({ translationY }) => hand.move(translationY))
+    .onUpdate(({ absoluteY }) => hand.move(absoluteY))
     .onEnd((_, done) => hand.drop(done));
   return (
     <View

@@ -19,17 +19,17 @@ export function Layer({ label, covered, onEscape, children }: LayerProps): React
     return () => {
       if (openers !== chain) return;
       const standing = chain.filter((opener) => opener?.isConnected);
-      openers = standing.slice(0, -1);
-      setTimeout(
-        () =>
-          document.activeElement === document.body && (standing.at(-1) as HTMLElement | undefined)?.focus(),
-      );
+      const outer = (openers = standing.slice(0, -1));
+      setTimeout(() => openers === outer && (standing.at(-1) as HTMLElement | undefined)?.focus());
     };
   }, [chain]);
 
   return (
     <Modal transparent aria-label={label} aria-hidden={covered} onRequestClose={onEscape}>
-      {children}
+      {/* Inert, or it would pull focus back from the first field of the sheet above. */}
+      <div inert={covered} style={{ display: 'contents' }}>
+        {children}
+      </div>
     </Modal>
   );
 }

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 
 import { TOUCH } from '@/constants/sizes';
+import { isStrayTap } from '@/helpers/strayTap';
 import { isTouch, useTouchGuard } from '@/helpers/useTouchGuard';
 
 export interface PressProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -42,7 +43,7 @@ export function Press({ label, on, style, onPress, role = 'button', ...props }: 
       {...toggleProps(on)}
       {...Platform.select({ web: { onKeyDown } })}
       {...props}
-      onPress={(event) => (isTouch(event) && isLocked()) || onPress()}
+      onPress={(event) => (isTouch(event) && (isLocked() || isStrayTap(event))) || onPress()}
       style={({ pressed }) => [
         styles.base,
         style,

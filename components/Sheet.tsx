@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCRIM } from '@/constants/palette';
 import { GUTTER, RADIUS, ROUND_BUTTON, SHEET_WIDTH } from '@/constants/sizes';
 import { useApp } from '@/helpers/appContext';
+import { isStrayTap } from '@/helpers/strayTap';
 import { themed } from '@/helpers/theme';
 import { useClose } from '@/helpers/useClose';
 import { useHasSidebar } from '@/helpers/useHasSidebar';
@@ -57,7 +58,7 @@ export function Sheet({ title, action, children }: Props): ReactNode {
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={close}
+          onResponderRelease={(event) => isStrayTap(event) || close()}
         />
       </Animated.View>
       <GestureHandlerRootView

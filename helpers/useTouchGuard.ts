@@ -4,7 +4,9 @@ import type { GestureResponderEvent } from 'react-native';
 import { AppContext } from './appContext';
 
 /** False for a press that came from a keyboard or a screen reader. */
-export function isTouch({ nativeEvent }: GestureResponderEvent): boolean {
+export function isTouch({ nativeEvent }: Partial<GestureResponderEvent>): boolean {
+  // In a browser, Enter on a tab or a switch gives the bare key event.
+  if (!nativeEvent) return false;
   return 'detail' in nativeEvent ? nativeEvent.detail !== 0 : 'changedTouches' in nativeEvent;
 }
 

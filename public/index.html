@@ -37,6 +37,13 @@
       :is(input, textarea, select):focus-visible {
         outline-offset: -2px;
       }
+      [aria-invalid='true']:focus-visible {
+        outline-color: light-dark(#b00d30, #f38ba8);
+        outline-width: 3px;
+      }
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

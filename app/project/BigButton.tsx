@@ -70,7 +70,7 @@ function Face(): ReactNode {
             Hold the lock to unlock
           </Text>
         )}
-        <LastCounted />
+        {!(locked && isCrowded) && <LastCounted />}
       </View>
     </View>
   );

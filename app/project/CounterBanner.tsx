@@ -1,5 +1,5 @@
 import { useValue } from '@legendapp/state/react';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { Banner, type BannerProps } from '@/components/Banner';
 import { repeatOf } from '@/core/work';
@@ -53,14 +53,23 @@ function useFinishedBanner(): BannerProps | null {
 
 /** One banner at a time. The others wait their turn. */
 export function CounterBanner(): ReactNode {
+  const { prompts } = useApp();
+  const voiceProblem = useVoiceBanner();
   const banner = [
     useStorageBanner(),
-    useVoiceBanner(),
     useConflictBanner(),
     useMarkerBanner(),
     useRepeatsCompleteBanner(),
+    voiceProblem,
     useFinishedBanner(),
     useSignInBanner(),
   ].find(Boolean);
+
+  // Voice must not stop without a word just because another banner is up.
+  const toastIfWaiting = useEffectEvent(() => {
+    if (voiceProblem && banner !== voiceProblem) prompts.toast(voiceProblem.text);
+  });
+  useEffect(() => toastIfWaiting(), [voiceProblem?.text]);
+
   return banner && <Banner {...banner} />;
 }

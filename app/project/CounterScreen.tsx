@@ -1,6 +1,6 @@
 import { useValue } from '@legendapp/state/react';
 import type { StackScreenProps } from '@react-navigation/stack';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,10 +10,10 @@ import { useTheme } from '@/helpers/theme';
 import { ProjectContext, useWork } from '@/helpers/useWork';
 
 import type { Routes } from '../navigation/routes';
-import { useGo } from '../navigation/useGo';
 import { BigButton } from './BigButton';
 import { CounterBanner } from './CounterBanner';
 import { Figures } from './Figures';
+import { Gone } from './Gone';
 import { HandsFree } from './HandsFree';
 import { Header } from './Header';
 import { Instructions } from './Instructions';
@@ -26,20 +26,14 @@ const READING_HEIGHT = 330;
 export function CounterScreen({ route }: StackScreenProps<Routes, 'Counter'>): ReactNode {
   const { projectId } = route.params;
   const { works$ } = useApp().ledger;
-  const go = useGo();
   const exists = useValue(() => works$[projectId]?.project.deleted.get() === false);
 
-  useEffect(() => {
-    if (!exists) go.tab('Dashboard');
-  }, [exists, go]);
-
+  if (!exists) return <Gone />;
   return (
-    exists && (
-      <ProjectContext key={projectId} value={projectId}>
-        <Layout />
-        <HandsFree />
-      </ProjectContext>
-    )
+    <ProjectContext key={projectId} value={projectId}>
+      <Layout />
+      <HandsFree />
+    </ProjectContext>
   );
 }
 

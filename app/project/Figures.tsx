@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
-import { RADIUS } from '@/constants/sizes';
+import { RADIUS, TOUCH } from '@/constants/sizes';
 import { countOf, valueOf } from '@/core/chain';
 import { percentOf, piecesText } from '@/core/progress';
 import { counterName, isEditable, piecesCounterOf, repeatOf, rowOf, type Work } from '@/core/work';
@@ -131,5 +131,5 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   tiles: { maxWidth: '100%', alignItems: 'stretch', justifyContent: 'flex-start' },
-  pieces: { marginTop: -4, marginBottom: -8 },
+  pieces: { minHeight: TOUCH, marginTop: -4, marginBottom: -8 },
 });

@@ -27,10 +27,10 @@ export function Tile({ name, value, max, large, picked, label, onPress }: Props)
     <Press
       label={label ?? `${name}, ${value}${outOf}`}
       on={picked}
-      style={large ? styles.large : [styles.tile, picked && styles.picked]}
+      style={large ? styles.large : [styles.tile, isWords && styles.inviting, picked && styles.picked]}
       onPress={onPress}
     >
-      <Text variant="caption" tone="secondary" numberOfLines={1} style={name.length > 13 && styles.longName}>
+      <Text variant="tileName" tone="secondary" numberOfLines={1} style={name.length > 13 && styles.longName}>
         {name}
       </Text>
       <Text
@@ -57,6 +57,7 @@ const useStyles = themed((colors) => ({
     borderRadius: RADIUS.well,
     backgroundColor: colors.inset,
   },
+  inviting: { borderColor: colors.tint, backgroundColor: colors.tint },
   picked: { borderColor: colors.accent },
   longName: { maxWidth: 104 },
 }));

@@ -25,22 +25,15 @@ export function useVoiceBanner(): BannerProps | null {
   const settings = adapters.openSettings && { title: 'Open settings', onPress: adapters.openSettings };
   const explanations: Record<VoiceProblem, [text: string, action?: BannerAction]> = {
     denied: settings
-      ? ['Voice needs permission to use the microphone.', settings]
-      : ['Voice needs microphone permission. Allow it in your browser’s site settings.', retry],
-    'service-off': [
-      'Speech recognition is off. Turn on dictation in your device’s settings.',
-      settings ?? retry,
-    ],
+      ? ['Voice needs microphone permission.', settings]
+      : ['Voice needs microphone permission. Allow it in site settings.'],
+    'service-off': ['Voice needs dictation turned on in settings.', settings ?? retry],
     download: [
       `Voice needs ${language} on this device first.`,
       { title: 'Download', onPress: voice.download },
     ],
-    'unsupported-language': [
-      `This device has no on-device speech recognition for ${language}. Choose another voice language in Settings.`,
-    ],
-    unavailable: [
-      'Voice is not available here: there is no on-device speech recognition, and Hookrow never sends audio away.',
-    ],
+    'unsupported-language': [`No on-device speech recognition for ${language}. Change it in Settings.`],
+    unavailable: ['Voice is not available: no on-device speech recognition here.'],
     failed: ['Voice stopped: speech recognition keeps failing.', retry],
   };
   const [text, action] = explanations[problem];

@@ -1,4 +1,5 @@
-import { use, useState, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { DeleteButton } from '@/components/form/DeleteButton';
@@ -11,19 +12,18 @@ import { useApp } from '@/helpers/appContext';
 import { useSitting, useWork } from '@/helpers/useWork';
 import { rowsText } from '@/helpers/wording';
 
-import { useGo } from '../navigation/useGo';
 import { useEdited } from './useEdited';
 
 function AddAnother(): ReactNode {
   const form = use(FormActionsContext);
-  const go = useGo();
+  const { prompts } = useApp();
+  const { setFocus } = useFormContext();
+  function writeNext(): void {
+    prompts.toast('Step added');
+    setFocus('text');
+  }
   return (
-    <Button
-      title="Keep and write the next"
-      icon="add"
-      look="card"
-      onPress={() => form?.save(() => go.otherSheet('step'))}
-    />
+    <Button title="Keep and write the next" icon="add" look="card" onPress={() => form?.save(writeNext)} />
   );
 }
 
@@ -31,7 +31,7 @@ export function StepForm({ id }: { id?: string }): ReactNode {
   const { pattern } = useApp();
   const { projectId } = useSitting();
   const step = useEdited(({ steps }) => steps, id);
-  const [nextRow] = useState(useWork(({ steps }) => rowAfterLast(steps)));
+  const nextRow = useWork(({ steps }) => rowAfterLast(steps));
   const values = {
     text: step?.text ?? '',
     fromRow: typed(step?.fromRow ?? nextRow),

@@ -81,6 +81,8 @@ function StepList(): ReactNode {
   const move = useMoveStep();
   const steps = useWork((work) => work.steps);
   const editable = useWork(isEditable);
+  const currentId = useWork((work) => guidanceOf(work).now[0]?.id);
+  const current = steps.findIndex(({ id }) => id === currentId);
   const rowHeight = Math.ceil((TEXT_HEIGHT + (largeText ? 18 : 0)) * fontScale) + 16 + LIST_GAP;
 
   if (steps.length === 0) {
@@ -94,7 +96,8 @@ function StepList(): ReactNode {
       </SheetBody>
     );
   }
-  if (editable) return <DragList items={steps} rowHeight={rowHeight} Row={StepRow} onMove={move} />;
+  if (editable)
+    return <DragList items={steps} rowHeight={rowHeight} opensAt={current} Row={StepRow} onMove={move} />;
   return (
     <SheetList
       tabIndex={0}

@@ -1,10 +1,11 @@
-import { findFocusedRoute, NavigationContainerRefContext } from '@react-navigation/native';
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SIDEBAR } from '@/constants/sizes';
 import { themed } from '@/helpers/theme';
 
+import { screenOf } from '../navigation/linking';
 import type { TabName } from '../navigation/routes';
 import { AppTabBar } from './AppTabBar';
 import { ProjectList } from './dashboard/ProjectList';
@@ -15,8 +16,8 @@ export function Sidebar(): ReactNode {
 
   useEffect(() => {
     function follow(): void {
-      const tabs = root?.isReady() ? root.getRootState()?.routes[0]?.state : undefined;
-      setTab(tabs && findFocusedRoute(tabs)?.name === 'Settings' ? 'Settings' : 'Dashboard');
+      const state = root?.isReady() ? root.getRootState() : undefined;
+      setTab(state && screenOf(state)?.name === 'Settings' ? 'Settings' : 'Dashboard');
     }
     follow();
     return root?.addListener('state', follow);

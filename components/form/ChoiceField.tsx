@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
 
@@ -9,7 +9,7 @@ import { capitalised } from '@/helpers/wording';
 
 import { Icon } from '../Icon';
 import { typography } from '../Text';
-import { Field, useFieldStyles } from './Field';
+import { describedBy, Field, useFieldStyles } from './Field';
 
 interface Props {
   name: string;
@@ -22,13 +22,15 @@ export function ChoiceField({ name, label, hint, choices }: Props): ReactNode {
   const fieldStyles = useFieldStyles();
   const { colors } = useTheme();
   const { field, fieldState } = useController<Record<string, string>>({ name });
+  const noteId = useId();
   const isWeb = Platform.OS === 'web';
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field label={label} hint={hint} error={fieldState.error?.message} noteId={noteId}>
       <View style={[fieldStyles.box, styles.box, fieldState.invalid && fieldStyles.invalid]}>
         <Picker
           {...{ [isWeb ? 'aria-label' : 'accessibilityLabel']: label }}
+          {...describedBy(noteId, hint, fieldState.invalid)}
           selectedValue={field.value}
           onValueChange={(value) => field.onChange(value)}
           dropdownIconColor={colors.body}

@@ -12,7 +12,7 @@ import { Icon } from '../Icon';
 import { Press } from '../Press';
 import { Field } from './Field';
 
-/** Named swatches, which a keyboard or a screen reader can choose from, and a slider for any other colour. */
+/** Named swatches, and a slider for any other colour. */
 export function ColourField({ name, label }: { name: string; label: string }): ReactNode {
   const { value, onChange } = useController<Record<string, string>>({ name }).field;
   return (
@@ -34,7 +34,7 @@ export function ColourField({ name, label }: { name: string; label: string }): R
             </Press>
           ))}
         </View>
-        <View aria-hidden style={styles.slider}>
+        <View style={styles.slider}>
           <ColorPicker
             value={value}
             boundedThumb
@@ -42,7 +42,7 @@ export function ColourField({ name, label }: { name: string; label: string }): R
             thumbSize={44}
             onCompleteJS={({ hex }) => onChange(hex.slice(0, 7))}
           >
-            <HueSlider style={styles.track} />
+            <HueSlider accessibilityLabel="Any other colour" style={styles.track} />
           </ColorPicker>
         </View>
       </Card>

@@ -42,6 +42,11 @@ export function Field({ label, hint, error, noteId, children }: Props): ReactNod
   );
 }
 
+/** Has a browser's screen reader say a control's error or hint along with it. */
+export function describedBy(noteId: string, hint: string | undefined, invalid: boolean): object {
+  return { 'aria-invalid': invalid, 'aria-describedby': hint || invalid ? noteId : undefined };
+}
+
 export const useFieldStyles = themed((colors) => ({
   field: { gap: 6 },
   indented: { paddingHorizontal: 4 },

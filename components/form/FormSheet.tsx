@@ -1,18 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { createContext, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { FormProvider, useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type { ZodType } from 'zod';
 
 import { useApp } from '@/helpers/appContext';
 import { useClose } from '@/helpers/useClose';
+import { useUnloadQuestion } from '@/helpers/useUnloadQuestion';
 
 import { RoundButton } from '../RoundButton';
 import { Sheet, SheetBody } from '../Sheet';
+import { useWhenEditable } from './useWhenEditable';
 
 export interface FormActions {
-  /** Saves, if every field is valid, and then does `next` in place of closing. */
-  save(next?: () => void): void;
+  /** Saves and closes, if every field is valid. With `again`, it starts afresh in place of closing. */
+  save(again?: () => void): void;
   /** Goes somewhere without asking about unsaved changes. */
   leave(go?: () => void): void;
 }
@@ -33,6 +35,7 @@ export function FormSheet<Typed extends FieldValues, Saved>(props: Props<Typed, 
   const { prompts, feel } = useApp();
   const navigation = useNavigation();
   const close = useClose();
+  const whenEditable = useWhenEditable();
   const isLeaving = useRef(false);
   const form = useForm({
     resolver: zodResolver(schema),
@@ -47,20 +50,25 @@ export function FormSheet<Typed extends FieldValues, Saved>(props: Props<Typed, 
     close();
   }
 
-  function save(next?: () => void): void {
+  function save(again?: () => void): void {
     const onValid = (saved: Saved): void => {
       // A second tap on Save must not make a second record.
       if (isLeaving.current) return;
       feel('tap');
-      leave(() => {
-        onSave(saved);
-        next?.();
-      });
+      if (!again) return leave(() => onSave(saved));
+      form.reset(undefined, { keepDirtyValues: false, keepErrors: false, keepFieldsRef: true });
+      onSave(saved);
+      again();
     };
-    void form.handleSubmit(onValid, () => feel('refused'))();
+    void form.handleSubmit(
+      (saved) => whenEditable(() => onValid(saved)),
+      () => feel('refused'),
+    )();
   }
 
-  usePreventRemove(Object.keys(form.formState.dirtyFields).length > 0, ({ data }) => {
+  const hasChanges = Object.keys(form.formState.dirtyFields).length > 0;
+  useUnloadQuestion(useIsFocused() && hasChanges);
+  usePreventRemove(hasChanges, ({ data }) => {
     const go = (): void => navigation.dispatch(data.action);
     if (isLeaving.current) return go();
     prompts.confirm(

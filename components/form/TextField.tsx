@@ -5,7 +5,7 @@ import { TextInput } from 'react-native';
 import { useTheme } from '@/helpers/theme';
 
 import { typography } from '../Text';
-import { Field, useFieldStyles } from './Field';
+import { describedBy, Field, useFieldStyles } from './Field';
 import { FormActionsContext } from './FormSheet';
 
 interface Props {
@@ -30,10 +30,7 @@ export function TextField({ name, label, kind = 'line', hint, ...input }: Props)
     <Field label={label} hint={hint} error={fieldState.error?.message} noteId={noteId}>
       <TextInput
         {...input}
-        {...{
-          'aria-invalid': fieldState.invalid,
-          'aria-describedby': hint || fieldState.invalid ? noteId : undefined,
-        }}
+        {...describedBy(noteId, hint, fieldState.invalid)}
         aria-label={label}
         ref={ref}
         value={value}
