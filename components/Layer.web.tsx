@@ -1,4 +1,4 @@
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useReducer, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { Modal } from 'react-native';
 
@@ -12,6 +12,13 @@ let openers: (Element | null)[] = [];
 /** Holds focus inside a sheet, and returns it afterwards. */
 export function Layer({ label, covered, onEscape, children }: LayerProps): ReactNode {
   const [chain] = useState(() => [...openers, document.activeElement]);
+  const [isShown, onShow] = useReducer(() => true, false);
+  const content = useRef<HTMLDivElement>(null);
+
+  // The sheet beneath pulls focus back from a field with autoFocus, until this one has been shown.
+  useEffect(() => {
+    if (isShown) content.current?.querySelector<HTMLElement>('[data-autofocus=true]')?.focus();
+  }, [isShown]);
 
   // Modal returns focus too, but not past a field with autoFocus, nor when one sheet has replaced another.
   useEffect(() => {
@@ -25,9 +32,8 @@ export function Layer({ label, covered, onEscape, children }: LayerProps): React
   }, [chain]);
 
   return (
-    <Modal transparent aria-label={label} aria-hidden={covered} onRequestClose={onEscape}>
-      {/* Inert, or it would pull focus back from the first field of the sheet above. */}
-      <div inert={covered} style={{ display: 'contents' }}>
+    <Modal transparent aria-label={label} aria-hidden={covered} onRequestClose={onEscape} onShow={onShow}>
+      <div ref={content} style={{ display: 'contents' }}>
         {children}
       </div>
     </Modal>

@@ -2,7 +2,6 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 
 import { dark } from '@/constants/palette';
 import { useTheme } from '@/helpers/theme';
@@ -17,9 +16,6 @@ import type { Routes } from './routes';
 import { loadSheets, SheetRoute } from './SheetRoute';
 
 const PRELOAD_SHEETS_AFTER_MS = 150;
-
-// Off by default in a browser, where Tab would then wander through screens that are out of sight.
-enableScreens();
 
 const Stack = createStackNavigator<Routes>();
 

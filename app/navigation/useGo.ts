@@ -9,7 +9,7 @@ export interface Go {
   tab(name: TabName): void;
   project(projectId: string): void;
   sheet(name: SheetName, id?: string): void;
-  /** Opens a sheet in place of the one on top. */
+  /** Turns the sheet on top into another. One that slid out would take focus from the new sheet's field. */
   otherSheet(name: SheetName): void;
 }
 
@@ -33,7 +33,7 @@ export function useGo(): Go {
       },
       sheet: (name, id) =>
         void (isOnTop(name) || root?.dispatch(StackActions.push('Sheet', { name, projectId, id }))),
-      otherSheet: (name) => root?.dispatch(StackActions.replace('Sheet', { name, projectId })),
+      otherSheet: (name) => root?.dispatch(CommonActions.setParams({ name })),
     };
   }, [root, projectId]);
 }

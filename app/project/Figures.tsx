@@ -131,5 +131,5 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   tiles: { maxWidth: '100%', alignItems: 'stretch', justifyContent: 'flex-start' },
-  pieces: { minHeight: TOUCH, marginTop: -4, marginBottom: -8 },
+  pieces: { minHeight: TOUCH, alignContent: 'center', marginTop: -4, marginBottom: -8 },
 });

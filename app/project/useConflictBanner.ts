@@ -3,6 +3,7 @@ import { changedIds, withTotal } from '@/core/chain';
 import { offersOf, type Offer } from '@/core/conflicts';
 import { rowOf, type Work } from '@/core/work';
 import { useApp } from '@/helpers/appContext';
+import { useTheme } from '@/helpers/theme';
 import { useSitting, useWork } from '@/helpers/useWork';
 import { answerConflict, type Answer } from '@/stores/sync/answers';
 
@@ -41,9 +42,17 @@ export function useAnswer(): (conflictId: string, answer: Answer) => void {
 export function useConflictBanner(): BannerProps | null {
   const go = useGo();
   const answer = useAnswer();
+  // In large text, three answers would cover the row.
+  const { largeText } = useTheme();
   const question = useWork((work) => {
     const [offer] = offersOf(work);
-    return offer && { id: offer.conflict.id, text: conflictTitle(offer), choices: rowChoices(work, offer) };
+    return (
+      offer && {
+        id: offer.conflict.id,
+        text: conflictTitle(offer),
+        choices: largeText ? null : rowChoices(work, offer),
+      }
+    );
   });
   if (!question) return null;
 

@@ -30,6 +30,7 @@ export function TextField({ name, label, kind = 'line', hint, ...input }: Props)
     <Field label={label} hint={hint} error={fieldState.error?.message} noteId={noteId}>
       <TextInput
         {...input}
+        {...{ dataSet: { autofocus: input.autoFocus } }}
         {...describedBy(noteId, hint, fieldState.invalid)}
         aria-label={label}
         ref={ref}

@@ -1,4 +1,4 @@
-import { swipe } from './support/finger';
+import { doubleTap, swipe } from './support/finger';
 import { expect, test } from './support/test';
 
 const BAD_NUMBERS = [
@@ -56,15 +56,15 @@ test('stray spaces and zeros are taken, and a limit counts an emoji as one', asy
 
 test('a double tap opens one sheet, and saves one record', async ({ app, page }) => {
   await page.goto('/');
-  await app.button('New Project').first().dblclick({ delay: 30 });
+  await doubleTap(app.button('New Project').first());
   await app.fill({ Name: 'Scarf' });
-  await app.button('Save').dblclick({ delay: 30 });
-  await app.button('Steps').dblclick({ delay: 30 });
-  await app.button('Add step').dblclick({ delay: 30 });
+  await doubleTap(app.button('Save'));
+  await doubleTap(app.button('Steps'));
+  await doubleTap(app.button('Add step'));
   await app.fill({ Instruction: 'Ch 20' });
-  await app.button('Save').dblclick({ delay: 30 });
+  await doubleTap(app.button('Save'));
   await expect(app.button(/^Edit Row/)).toHaveCount(1);
-  await app.button('Close').dblclick({ delay: 30 });
+  await doubleTap(app.button('Close'));
   await app.press('Back');
   await expect(app.card('Scarf')).toHaveAccessibleName('Scarf, row 0');
 });
@@ -73,9 +73,9 @@ test('the second half of a double tap on a card or on Close does not count a row
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.seed({ name: 'Hat' }, {}, {}, {});
   await page.goto('/');
-  await app.card('Hat').dblclick({ delay: 30 });
+  await doubleTap(app.card('Hat'));
   await app.press('Markers');
-  await app.button('Close').dblclick({ delay: 30 });
+  await doubleTap(app.button('Close'));
   await app.expectNoSheet();
   await app.expectRow(0);
 });

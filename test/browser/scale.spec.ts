@@ -35,12 +35,12 @@ test('a long pattern opens at the step in hand', async ({ app }) => {
   await expect(app.button('Edit Row 300: Step 300')).toBeInViewport({ ratio: 1 });
 });
 
-test('500 projects scroll to the last, which opens, and Back returns to it', async ({ app, page }) => {
+test('500 projects scroll to the last, which opens, and Back returns to Today', async ({ app, page }) => {
   await app.seed(...numbered(500, (row) => ({ name: `Coaster ${row}`, row })));
   await page.goto('/');
   await scroll(app.card('Coaster 500'), page.getByLabel('Coaster 1, row 1'));
   await app.card('Coaster 1').click();
   await app.expectRow(1);
   await app.press('Back');
-  await expect(app.card('Coaster 1')).toBeInViewport();
+  await expect(app.card('Coaster 500')).toBeInViewport();
 });

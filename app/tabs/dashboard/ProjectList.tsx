@@ -1,6 +1,6 @@
 import { useValue } from '@legendapp/state/react';
-import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -26,6 +26,14 @@ export function ProjectList({ inSidebar = false }: { inSidebar?: boolean }): Rea
   const [status, setStatus] = useState<Project['status']>('active');
   const banners = [useStorageBanner(), useSignInBanner()];
   const hasProjects = PROJECT_STATUSES.some((each) => lists[each].length > 0);
+  const list = useRef<FlatList<string>>(null);
+  const wasHidden = useRef(false);
+
+  // A browser gives the list no size behind the Counter, and it then draws its first cards wherever it was.
+  function onLayout({ nativeEvent }: LayoutChangeEvent): void {
+    if (wasHidden.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+    wasHidden.current = nativeEvent.layout.height === 0;
+  }
 
   const header = (
     <View style={styles.header}>
@@ -57,6 +65,8 @@ export function ProjectList({ inSidebar = false }: { inSidebar?: boolean }): Rea
 
   return (
     <FlatList
+      ref={list}
+      onLayout={onLayout}
       data={lists[status].filter((id) => id !== today)}
       keyExtractor={(id) => id}
       renderItem={({ item }) => <ProjectCard projectId={item} look={inSidebar ? 'brief' : 'full'} />}

@@ -18,6 +18,18 @@ export async function touch(control: Locator) {
   };
 }
 
+/** Two clicks that are stamped 100 ms apart, however busy the machine is. */
+export async function doubleTap(control: Locator) {
+  const place = await centreOf(control);
+  const browser = await control.page().context().newCDPSession(control.page());
+  const start = Date.now() / 1000;
+  for (const clickCount of [1, 2]) {
+    const click = { ...place, button: 'left', clickCount, timestamp: start + clickCount / 10 } as const;
+    await browser.send('Input.dispatchMouseEvent', { type: 'mousePressed', ...click });
+    await browser.send('Input.dispatchMouseEvent', { type: 'mouseReleased', ...click });
+  }
+}
+
 export async function swipe(control: Locator, down: number) {
   const finger = await touch(control);
   await finger.slide(down);
