@@ -96,11 +96,16 @@ export function createOracle() {
       assert.equal(record.deletedAt, lastDeletes.get(recordKey(record)), 'Lost a delete or a Restore');
     }
 
-    const deleted = new Set(current.filter((record) => record.deleted).map(recordKey));
-    const waiting = Object.values(device.ledger.works$.peek()).flatMap(({ project, conflicts }) => [
-      ...device.offers(project.id).map(({ conflict }) => conflict),
-      ...conflicts.filter(({ loser }) => deleted.has(recordKey(loser))),
-    ]);
+    // A question about a deleted record, or a repeat that is not in use, waits until that is back.
+    const waiting = Object.values(device.ledger.works$.peek()).flatMap((work) => {
+      const shown = [work.project, work.tally, ...work.counters, ...work.steps, ...work.markers].map(
+        recordKey,
+      );
+      return [
+        ...device.offers(work.project.id).map(({ conflict }) => conflict),
+        ...work.conflicts.filter(({ loser }) => !shown.includes(recordKey(loser))),
+      ];
+    });
     const roots = [...current, ...waiting.map(({ loser }) => loser), ...declined];
     const kept = new Set(roots.flatMap((record) => [...nodeOf(record).lineage]));
 
