@@ -108,6 +108,7 @@ const event = z.object({
   id,
   projectId: id,
   previousId: id.nullable(),
+  by: writer,
   action: z.enum([
     'add',
     'subtract',

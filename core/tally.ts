@@ -4,7 +4,7 @@ import { UNDO_DEPTH } from './limits';
 import type { CountEvent, Counts, Tally } from './records';
 import { UNWRITTEN } from './versions';
 
-export type Happening = Pick<CountEvent, 'id' | 'action' | 'counterId' | 'source' | 'at'>;
+export type Happening = Pick<CountEvent, 'id' | 'by' | 'action' | 'counterId' | 'source' | 'at'>;
 
 const TAPS: CountEvent['action'][] = ['add', 'subtract', 'deleteCounter'];
 const SET_UP: CountEvent['action'][] = ['setRepeat', 'endRepeat', 'editCounter', 'deleteCounter'];
@@ -23,7 +23,6 @@ export function advance(
   tally: Tally,
   counts: Counts,
   happening: Happening,
-  by: string,
 ): { tally: Tally; event: CountEvent } | null {
   const changed = changedIds(tally.counts, counts);
   // Deleting an unlinked counter changes no count, yet undo has to bring the counter back.
@@ -44,7 +43,7 @@ export function advance(
   return {
     event,
     tally: {
-      ...withCounts(tally, event.after, event.action, by, event.id),
+      ...withCounts(tally, event.after, event, event.by, event.id),
       countedAt: SET_UP.includes(event.action) ? tally.countedAt : event.at,
       lastEventId: event.id,
       undosLeft: Math.min(UNDO_DEPTH, tally.undosLeft + 1),
@@ -55,7 +54,7 @@ export function advance(
 /** Takes back `event`, which is the Tally's latest. */
 export function retreat(tally: Tally, event: CountEvent, by: string, freshId: string): Tally {
   return {
-    ...withCounts(tally, event.before, event.action, by, freshId),
+    ...withCounts(tally, event.before, event, by, freshId),
     countedAt: event.countedBefore,
     lastEventId: event.previousId,
     undosLeft: tally.undosLeft - 1,
@@ -66,19 +65,15 @@ export function retreat(tally: Tally, event: CountEvent, by: string, freshId: st
  * Taps are booked on the lowest counter of a chain, whose total holds the whole chain's work. They then add up
  * in any order, which "next repeat" in the middle of a repeat would not. Anything but a tap starts a new book.
  */
-function withCounts(
-  tally: Tally,
-  changes: Counts,
-  action: CountEvent['action'],
-  by: string,
-  freshId: string,
-): Tally {
+function withCounts(tally: Tally, changes: Counts, event: CountEvent, by: string, freshId: string): Tally {
   const counts = { ...tally.counts, ...changes };
   const changed = Object.entries(changes);
   const relinked = changed.some(
     ([id, count]) => count.parentCounterId !== countOf(tally.counts, id).parentCounterId,
   );
-  if (relinked || !TAPS.includes(action)) return { ...tally, counts, taps: {}, setBy: freshId };
+  // Another writer may be undoing its own tap as well, and a sum would then take it off twice.
+  const isOwnTap = TAPS.includes(event.action) && event.by === by;
+  if (relinked || !isOwnTap) return { ...tally, counts, taps: {}, setBy: freshId };
 
   const booked = { ...tally.taps[by] };
   for (const [id, { total }] of changed) {

@@ -31,8 +31,8 @@ export function createCounting(ledger: Ledger): Counting {
       if (!work || !isEditable(work)) return undefined;
       const tally = ledger.revise(work.tally);
       const { action, counterId } = move;
-      const happening = { id: ledger.newId(), action, counterId, source, at: ledger.now() };
-      const moved = advance(tally, applyMove(work, move), happening, tally.by);
+      const happening = { id: ledger.newId(), by: tally.by, action, counterId, source, at: ledger.now() };
+      const moved = advance(tally, applyMove(work, move), happening);
       ledger.commit(moved ? [...alongside, moved.event, moved.tally] : alongside);
       return moved?.event;
     },

@@ -1,4 +1,4 @@
-import { observable, type Observable } from '@legendapp/state';
+import { observable, ObservableHint, type Observable } from '@legendapp/state';
 
 import { glanceOf, listProjects, type Glance, type ProjectLists } from '@/core/glance';
 import type { Work } from '@/core/work';
@@ -22,7 +22,7 @@ export function createGlances(ledger: Ledger): Observable<Glances> {
       known.set(work, glance);
       byId[work.project.id] = glance;
     }
-    return { lists: listProjects(works), byId };
+    return ObservableHint.plain({ lists: listProjects(works), byId });
   }
 
   const glances$ = observable<Glances>(read());

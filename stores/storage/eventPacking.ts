@@ -14,6 +14,7 @@ type PackedCount = [
 type PackedEvent = [
   id: Ref,
   previous: Ref,
+  by: Ref,
   action: Ref,
   counter: Ref,
   source: Ref,
@@ -50,6 +51,7 @@ export function packEvents(held: Iterable<Held<CountEvent>>): PackedEvents {
   const events = Array.from(held, ({ record, pending }): PackedEvent => [
     ref(record.id),
     ref(record.previousId),
+    ref(record.by),
     ref(record.action),
     ref(record.counterId),
     ref(record.source),
@@ -73,13 +75,14 @@ export function unpackEvents({ shared, events }: PackedEvents, projectId: string
       ]),
     );
   return events.map(
-    ([id, previous, action, counter, source, time, countedBefore, deleted, unsent, before, after]) => ({
+    ([id, previous, by, action, counter, source, time, countedBefore, deleted, unsent, before, after]) => ({
       pending: unsent ? 0 : undefined,
       record: {
         entity: 'event',
         id: at(id),
         projectId,
         previousId: at(previous),
+        by: at(by),
         action: at(action),
         counterId: at(counter),
         source: at(source),

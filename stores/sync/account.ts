@@ -101,6 +101,13 @@ export function createAccount(adapters: AccountAdapters, parts: AccountParts): A
     return adapters.signIn.forget();
   }
 
+  function finishInterruptedSignIn(): void {
+    adapters.signIn.finishInterrupted().then(
+      (session) => session && begin(session),
+      (error: Error) => parts.onFailure(error.message),
+    );
+  }
+
   ledger.onChange(() => {
     if (state$.standing.peek() !== 'signedOut') state$.assign(summarise(ledger));
   });
@@ -109,11 +116,10 @@ export function createAccount(adapters: AccountAdapters, parts: AccountParts): A
     begin(parts.stored);
   } else {
     ledger.refresh();
-    adapters.signIn.finishInterrupted().then(
-      (session) => session && begin(session),
-      (error: Error) => parts.onFailure(error.message),
-    );
+    finishInterruptedSignIn();
   }
+  // Android can deliver the link only after it has reported the browser closed.
+  adapters.lifecycle.onPhase((phase) => phase === 'active' && !link && finishInterruptedSignIn());
 
   return {
     state$,

@@ -26,8 +26,15 @@ function settle(ledger: Ledger, offer: Offer, action: Exclude<Answer, 'keep'>): 
 
   const sum = action === 'addBoth' ? offer.sum : null;
   const counterId = ledger.work(current.id)?.rowId ?? current.id;
-  const happening = { id: ledger.newId(), action, counterId, source: 'tap', at: ledger.now() } as const;
-  const moved = advance(current, (sum ?? loser).counts, happening, current.by);
+  const happening = {
+    id: ledger.newId(),
+    by: current.by,
+    action,
+    counterId,
+    source: 'tap',
+    at: ledger.now(),
+  } as const;
+  const moved = advance(current, (sum ?? loser).counts, happening);
   if (!moved) return [];
   // Add both keeps the book of taps open, so a third device's counting can still be added exactly.
   return [moved.event, sum ? { ...moved.tally, taps: sum.taps, setBy: current.setBy } : moved.tally];

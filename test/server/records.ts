@@ -78,6 +78,7 @@ export const event = (projectId: string, row = 1): CountEvent => ({
   id: randomUUID(),
   projectId,
   previousId: null,
+  by: A,
   action: 'add',
   counterId: ROWS,
   before: rows(row - 1),

@@ -56,8 +56,12 @@ export function doSomething(device: Device, work: Work, dice: Dice): Deed | void
     case 'subtract':
       counting.move(id, { action: 'subtract', counterId }, 'voice');
       return TAP;
-    case 'undo':
-      return ['add', 'subtract', 'deleteCounter'].includes(counting.undo(id)?.action ?? '') ? TAP : undefined;
+    case 'undo': {
+      const { action = '', by } = counting.undo(id) ?? {};
+      return ['add', 'subtract', 'deleteCounter'].includes(action) && by === device.work(id).tally.by
+        ? TAP
+        : undefined;
+    }
     case 'answer': {
       const offer = dice.pick(device.offers(id));
       if (!offer) return;

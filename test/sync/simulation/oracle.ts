@@ -7,7 +7,7 @@ import { isVersioned, projectIdOf } from '@/core/versions';
 
 import type { Device } from '../../support/device';
 
-/** What a person did: `tap` is +1, −1 or the undo of one, `sum` is Add both, and `set` is anything else. */
+/** What a person did: `tap` is +1, −1 or undoing one's own, `sum` is Add both, and `set` is anything else. */
 export interface Deed {
   kind: 'tap' | 'sum' | 'set';
   answered?: VersionedRecord;
