@@ -1,8 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
 
-export const chromiumPath =
-  process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+import { chromiumPath } from './scripts/chromium';
 
 // The tests use the production build in dist/web, so run `npm run build:web` first.
 export default defineConfig({

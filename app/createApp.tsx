@@ -31,7 +31,10 @@ export function createApp(adapters: Adapters, extras?: ReactNode): ComponentType
     const [launch, setLaunch] = useState<Launch>('opening');
     useEffect(() => {
       opening ??= open(() => setLaunch('elsewhere'));
-      opening.then(setLaunch, () => setLaunch('failed'));
+      opening.then(setLaunch, (error: unknown) => {
+        console.error(error);
+        setLaunch('failed');
+      });
     }, []);
     return <View style={useStyles().page}>{screenFor(launch, adapters, extras)}</View>;
   }

@@ -1,4 +1,4 @@
 import { expoExport } from './expo';
 
 // Hermes has no compiler for Arm Linux, and plain JavaScript shows just as well that every import resolves.
-expoExport('--platform', 'ios', '--platform', 'android', '--no-bytecode', '--output-dir', 'dist/phones');
+expoExport('dist/phones', ['--platform', 'ios', '--platform', 'android', '--no-bytecode']);

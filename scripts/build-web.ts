@@ -1,10 +1,18 @@
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { brotliCompressSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 
-import { expoExport } from './expo';
+import { expoExport, filesIn } from './expo';
 
 const OUT = 'dist/web';
+const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
 
-expoExport('--platform', 'web', '--output-dir', OUT);
+expoExport(OUT, ['--platform', 'web'], TREE_SHAKING);
+
+// Compressing for each request would take longer than the download.
+for (const file of filesIn(OUT, /\.(js|ttf)$/))
+  writeFileSync(`${file}.br`, brotliCompressSync(readFileSync(file)));
+for (const map of filesIn(OUT, /\.map$/)) rmSync(map);
 
 void generateSW({
   globDirectory: OUT,

@@ -1,9 +1,10 @@
 // Redraws every icon from assets/images/mark.svg, and the pictures in Android's widget picker.
 import { chromium } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
 import { light } from '@/constants/palette';
+
+import { chromiumPath } from './chromium';
 
 const svg = readFileSync('assets/images/mark.svg', 'base64');
 
@@ -52,8 +53,7 @@ const pictures: [path: string, html: string, width: number, height?: number][] =
 ];
 
 async function draw(): Promise<void> {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath, args: ['--disable-lcd-text'] });
+  const browser = await chromium.launch({ executablePath: chromiumPath, args: ['--disable-lcd-text'] });
   const page = await browser.newPage();
   for (const [path, html, width, height = width] of pictures) {
     await page.setViewportSize({ width, height });

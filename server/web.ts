@@ -1,4 +1,5 @@
 import { Router, static as serveFiles, type RequestHandler } from 'express';
+import servePrecompressed from 'express-static-gzip';
 import helmet from 'helmet';
 import { join } from 'node:path';
 
@@ -8,7 +9,11 @@ const HASHED_FOLDERS = ['/_expo', '/assets'];
 export function webApp(folder: string): Router {
   const router = Router();
   for (const hashed of HASHED_FOLDERS) {
-    router.use(hashed, serveFiles(join(folder, hashed), { immutable: true, maxAge: '1y', redirect: false }));
+    const serveStatic = { immutable: true, maxAge: '1y', redirect: false };
+    router.use(
+      hashed,
+      servePrecompressed(join(folder, hashed), { enableBrotli: true, index: false, serveStatic }),
+    );
   }
   return router
     .use((request, _response, next) => {

@@ -82,7 +82,7 @@ export function installFakeDevice() {
     speechSynthesis: { value: { speak, getVoices: () => [], cancel() {} } },
   });
   Object.defineProperties(navigator, {
-    vibrate: { value: (pattern: number[]) => fake.vibrations.push(pattern.join()) },
+    vibrate: { value: (pattern: VibratePattern) => fake.vibrations.push(String(pattern)) },
     wakeLock: { value: { request: requestWakeLock } },
     permissions: {
       value: { query: () => new Promise((answer) => setTimeout(answer, 0, { state: fake.microphone })) },
