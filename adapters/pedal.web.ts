@@ -10,7 +10,8 @@ let touched: Element | null = null;
 addEventListener(
   'pointerdown',
   ({ target }) => {
-    if (target instanceof Element && target.closest('#root')) touched = target.closest('button, [role=tab]');
+    if (target instanceof Element && target.closest('#root'))
+      touched = target.closest('button:not([data-counts]), [role=tab]');
   },
   true,
 );
@@ -39,7 +40,11 @@ export const usePedal: UsePedal = (active, onPedal) => {
 
     addEventListener('keydown', onKey, options);
     addEventListener('keyup', onKey, options);
-    addEventListener('click', () => setTimeout(() => listening.signal.aborted || releaseTouched()), options);
+    addEventListener(
+      'click',
+      () => touched && setTimeout(() => listening.signal.aborted || releaseTouched()),
+      options,
+    );
     return () => listening.abort();
   }, [active, onPedal]);
 };

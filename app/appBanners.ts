@@ -10,7 +10,7 @@ const UNSAVED = {
 };
 
 export function useStorageBanner(): BannerProps | null {
-  const { cupboard, settings$ } = useApp();
+  const { cupboard, ledger, settings$ } = useApp();
   const { problem$ } = cupboard.vault;
   const problem = useValue(problem$);
   const known = useValue(settings$.knownUnreadable);
@@ -21,11 +21,15 @@ export function useStorageBanner(): BannerProps | null {
     const text = 'Storage is full. Old history was cleared to save your count.';
     return { ...warning, text, onDismiss: () => problem$.set(null) };
   }
-  if (cupboard.unreadable.every((key) => known.includes(key))) return null;
+  const damage = cupboard.damage.filter((place) => !known.includes(place));
+  if (damage.length === 0) return null;
+  const [project] = Object.values(ledger.works$.peek()).flatMap((work) =>
+    damage.every((place) => place.includes(work.project.id)) ? work.project : [],
+  );
   return {
     ...warning,
-    text: 'Some saved data could not be read, and was left untouched. Check your rows.',
-    onDismiss: () => settings$.knownUnreadable.set(cupboard.unreadable),
+    text: `Some saved data could not be read, and was left untouched. Check ${project ? `“${project.name}”` : 'your rows'}.`,
+    onDismiss: () => settings$.knownUnreadable.set(cupboard.damage),
   };
 }
 

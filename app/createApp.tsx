@@ -1,5 +1,7 @@
+import { observable } from '@legendapp/state';
+import { useValue } from '@legendapp/state/react';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -15,31 +17,46 @@ import { openStores } from '@/stores/stores';
 
 import { Navigation } from './navigation/Navigation';
 
-type Launch = App | 'opening' | 'elsewhere' | 'failed';
+type Launch = 'opening' | 'open' | 'elsewhere' | 'failed';
 
 /** `extras` is drawn under the screens, with access to the stores. */
 export function createApp(adapters: Adapters, extras?: ReactNode): ComponentType {
-  // Opened once, however often Android mounts the app, and not at all when only a widget is being drawn.
-  let opening: Promise<App> | undefined;
+  const launch$ = observable<Launch>('opening');
+  let opening: Promise<void> | undefined;
+  let app: App | undefined;
 
-  async function open(onBusy: () => void): Promise<App> {
-    await adapters.tabLock?.acquire(onBusy);
-    return { ...(await openStores(adapters)), adapters };
+  async function open(): Promise<void> {
+    try {
+      await adapters.tabLock?.acquire(() => launch$.set('elsewhere'));
+      app = { ...(await openStores(adapters)), adapters };
+      launch$.set('open');
+    } catch (error) {
+      console.error(error);
+      launch$.set('failed');
+    }
   }
 
   function Launcher(): ReactNode {
-    const [launch, setLaunch] = useState<Launch>('opening');
-    useEffect(() => {
-      opening ??= open(() => setLaunch('elsewhere'));
-      opening.then(setLaunch, (error: unknown) => {
-        console.error(error);
-        setLaunch('failed');
-      });
-    }, []);
-    return <View style={useStyles().page}>{screenFor(launch, adapters, extras)}</View>;
+    const launch = useValue(launch$);
+    return (
+      <View style={useStyles().page}>
+        {app ? (
+          <AppContext value={app}>
+            <Navigation />
+            {extras}
+            <Confirmation />
+            <Toast />
+          </AppContext>
+        ) : (
+          noticeFor(launch, adapters)
+        )}
+      </View>
+    );
   }
 
   return function Hookrow() {
+    // Opened once, however often Android mounts the app, and not at all when only a widget is being drawn.
+    useState(() => (opening ??= open()));
     return (
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
@@ -53,8 +70,7 @@ export function createApp(adapters: Adapters, extras?: ReactNode): ComponentType
   };
 }
 
-function screenFor(launch: Launch, { tabLock }: Adapters, extras: ReactNode): ReactNode {
-  if (launch === 'opening') return null;
+function noticeFor(launch: Launch, { tabLock }: Adapters): ReactNode {
   if (launch === 'elsewhere') {
     return (
       <Notice
@@ -77,14 +93,7 @@ function screenFor(launch: Launch, { tabLock }: Adapters, extras: ReactNode): Re
       />
     );
   }
-  return (
-    <AppContext value={launch}>
-      <Navigation />
-      {extras}
-      <Confirmation />
-      <Toast />
-    </AppContext>
-  );
+  return null;
 }
 
 const useStyles = themed((colors) => ({ page: { flex: 1, backgroundColor: colors.page } }));

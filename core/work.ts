@@ -97,6 +97,6 @@ export function piecesCounterOf({ counters }: Pick<Work, 'counters'>): Counter |
   return counters.find(({ kind }) => kind === 'pieces');
 }
 
-export function isEditable({ project }: Work): boolean {
+export function isEditable({ project }: Pick<Work, 'project'>): boolean {
   return project.status !== 'finished' && !project.deleted;
 }

@@ -14,7 +14,10 @@ const FACES = {
 };
 
 for (const [weight, url] of Object.entries(FACES)) {
-  document.fonts.add(new FontFace('Figtree', `url("${url}")`, { weight, display: 'swap' }));
+  const face = new FontFace('Figtree', `url("${url}")`, { weight, display: 'swap' });
+  document.fonts.add(face);
+  // Asked for now, it is there before the first screen, which is then laid out once.
+  face.load().catch(() => undefined);
 }
 
 export const FONT_FAMILY = 'Figtree, system-ui, sans-serif';

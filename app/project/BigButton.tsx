@@ -11,7 +11,7 @@ import { useApp } from '@/helpers/appContext';
 import { themed, useTheme } from '@/helpers/theme';
 import { useTimeAgo } from '@/helpers/useTimeAgo';
 import { useTouchGuard } from '@/helpers/useTouchGuard';
-import { useSitting, useWork } from '@/helpers/useWork';
+import { useProject, useSitting, useWork } from '@/helpers/useWork';
 
 import { VoiceIndicator } from './VoiceIndicator';
 
@@ -30,7 +30,7 @@ function Surface({ children }: PropsWithChildren): ReactNode {
   return (
     <CountSurface
       label={useWork((work) => labelFor(work, pickedId(work)))}
-      disabled={!useWork(isEditable)}
+      disabled={!useProject(isEditable)}
       onCount={(byTouch) => (byTouch && isLocked()) || step('add', 'tap')}
     >
       {children}
@@ -45,7 +45,7 @@ function Face(): ReactNode {
   const { largeText } = useTheme();
   const locked = useValue(locked$);
   const isCrowded = useValue(() => largeText && voice.state$.status.get() !== 'off');
-  const editable = useWork(isEditable);
+  const editable = useProject(isEditable);
   const name = useWork((work) => counterName(work, pickedId(work)));
   return (
     <View style={styles.face}>

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Banner, type BannerProps } from '@/components/Banner';
 import { repeatOf } from '@/core/work';
 import { useApp } from '@/helpers/appContext';
-import { useSitting, useWork } from '@/helpers/useWork';
+import { useProject, useSitting, useWork } from '@/helpers/useWork';
 import { markerText } from '@/helpers/wording';
 
 import { useSignInBanner, useStorageBanner } from '../appBanners';
@@ -46,7 +46,7 @@ function useRepeatsCompleteBanner(): BannerProps | null {
 function useFinishedBanner(): BannerProps | null {
   const { projects } = useApp();
   const { projectId } = useSitting();
-  const isFinished = useWork(({ project }) => project.status === 'finished');
+  const isFinished = useProject(({ project }) => project.status === 'finished');
   const reopen = { title: 'Reopen project', onPress: () => projects.setStatus(projectId, 'active') };
   return isFinished ? { icon: 'finish', text: 'Read-only until reopened', actions: [reopen] } : null;
 }

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHORT_HEIGHT, TOUCH } from '@/constants/sizes';
 import { useApp } from '@/helpers/appContext';
 import { useTheme } from '@/helpers/theme';
-import { ProjectContext, useWork } from '@/helpers/useWork';
+import { ProjectContext, useProject } from '@/helpers/useWork';
 
 import type { Routes } from '../navigation/routes';
 import { BigButton } from './BigButton';
@@ -43,7 +43,7 @@ function Layout(): ReactNode {
   const insets = useSafeAreaInsets();
   const { fontScale, largeText } = useTheme();
   const leftHanded = useValue(useApp().settings$.leftHanded);
-  const hasPieces = useWork(({ project }) => project.piecesTarget !== null);
+  const hasPieces = useProject(({ project }) => project.piecesTarget !== null);
 
   const onItsSide = height < SHORT_HEIGHT && width > height;
   const sideBySide = { flexDirection: leftHanded ? 'row-reverse' : 'row' } as const;

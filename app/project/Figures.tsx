@@ -9,7 +9,7 @@ import { RADIUS, TOUCH } from '@/constants/sizes';
 import { countOf, valueOf } from '@/core/chain';
 import { percentOf, piecesText } from '@/core/progress';
 import { counterName, isEditable, piecesCounterOf, repeatOf, rowOf, type Work } from '@/core/work';
-import { useSitting, useWork } from '@/helpers/useWork';
+import { useProject, useSitting, useWork } from '@/helpers/useWork';
 import { percentText } from '@/helpers/wording';
 
 import { useGo } from '../navigation/useGo';
@@ -41,7 +41,7 @@ function RowTile(): ReactNode {
 
 function RepeatTile(): ReactNode {
   const go = useGo();
-  const editable = useWork(isEditable);
+  const editable = useProject(isEditable);
   const figure = useWork((work) => {
     const repeat = repeatOf(work);
     return repeat && figureOf(work, repeat.counterId);

@@ -1,13 +1,13 @@
 import { useValue } from '@legendapp/state/react';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, type ReactNode } from 'react';
+import { useCallback, useEffect, useSyncExternalStore, type ReactNode } from 'react';
 
 import { Announcement } from '@/components/Announcement';
 import { countOf } from '@/core/chain';
 import { countText } from '@/core/progress';
 import { counterName, isEditable, repeatOf, rowOf, type Work } from '@/core/work';
 import { useApp } from '@/helpers/appContext';
-import { useSitting, useWork } from '@/helpers/useWork';
+import { useProject, useSitting } from '@/helpers/useWork';
 
 import { useOnLeaving } from './useOnLeaving';
 
@@ -22,7 +22,7 @@ function spokenCount(work: Work, pickedId: string): string {
 export function HandsFree(): ReactNode {
   const { adapters, settings$, voice } = useApp();
   const sitting = useSitting();
-  const editable = useWork(isEditable);
+  const editable = useProject(isEditable);
   const staysAwake =
     useValue(() => settings$.keepAwake.get() || voice.state$.status.get() !== 'off') && editable;
 
@@ -40,6 +40,12 @@ export function HandsFree(): ReactNode {
 }
 
 function CountAnnouncement(): ReactNode {
-  const { pickedId } = useSitting();
-  return <Announcement text={useWork((work) => spokenCount(work, pickedId(work)))} />;
+  const { ledger } = useApp();
+  const { projectId, pickedId } = useSitting();
+  // As a listener of the ledger, it leaves the tap's own frame to the figures.
+  const text = useSyncExternalStore(ledger.onChange, () => {
+    const work = ledger.work(projectId);
+    return work ? spokenCount(work, pickedId(work)) : '';
+  });
+  return <Announcement text={text} />;
 }
