@@ -17,17 +17,22 @@ export interface Work {
 
 /** The part of a Work that a tap leaves alone, and so need not read again. */
 export type Pattern = Pick<Work, 'counters' | 'steps' | 'markers' | 'conflicts'> & {
+  /** The project's own repeat counter is listed only while it is linked. */
+  countersWithoutRepeat: Counter[];
   deletedCounterIds: string[];
 };
 
 export function readPattern(
+  { repeatCounterId }: Project,
   counters: Counter[],
   steps: Step[],
   markers: Marker[],
   conflicts: Conflict[],
 ): Pattern {
+  const standing = inOrder(counters, (counter) => counter.order);
   return {
-    counters: inOrder(counters, (counter) => counter.order),
+    counters: withUniqueNames(standing),
+    countersWithoutRepeat: withUniqueNames(standing.filter(({ id }) => id !== repeatCounterId)),
     deletedCounterIds: counters
       .filter(({ deleted }) => deleted)
       .map(({ id }) => id)
@@ -38,13 +43,14 @@ export function readPattern(
   };
 }
 
-export function readWork(project: Project, tally: Tally, { deletedCounterIds, ...pattern }: Pattern): Work {
+export function readWork(project: Project, tally: Tally, pattern: Pattern): Work {
+  const { deletedCounterIds, steps, markers, conflicts } = pattern;
   const rowId = project.primaryCounterId;
   const counts = deletedCounterIds.reduce((repaired, id) => cutLoose(repaired, rowId, id), tally.counts);
   const repeatId = project.repeatCounterId;
   const repeatInUse = childOf(counts, repeatId) ?? countOf(counts, repeatId).parentCounterId;
-  const counters = withUniqueNames(pattern.counters.filter(({ id }) => id !== repeatId || repeatInUse));
-  return { ...pattern, project, tally, rowId, counts, counters };
+  const counters = repeatInUse ? pattern.counters : pattern.countersWithoutRepeat;
+  return { project, tally, rowId, counts, counters, steps, markers, conflicts };
 }
 
 function inOrder<R extends { id: string; deleted: boolean }>(

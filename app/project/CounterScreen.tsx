@@ -1,7 +1,7 @@
 import { useValue } from '@legendapp/state/react';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHORT_HEIGHT, TOUCH } from '@/constants/sizes';
@@ -86,7 +86,14 @@ function Layout(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, columnGap: EDGE, rowGap: 8 },
+  screen: {
+    position: 'absolute',
+    inset: 0,
+    columnGap: EDGE,
+    rowGap: 8,
+    // A browser then lays out only this for a new count, and not the navigator around it.
+    ...Platform.select({ web: { contain: 'strict' } }),
+  },
   reading: { flex: 1 },
   // Wider than its content, so that the card's shadow is not clipped.
   scroller: { marginHorizontal: -8 },

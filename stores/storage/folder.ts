@@ -103,7 +103,13 @@ export function createFolder(vault: Vault, shelf: string, projectId: string): Fo
       const project = find('project', projectId)?.record;
       const tally = find('tally', projectId)?.record;
       if (!project || !tally) return undefined;
-      pattern ??= readPattern(records('counter'), records('step'), records('marker'), records('conflict'));
+      pattern ??= readPattern(
+        project,
+        records('counter'),
+        records('step'),
+        records('marker'),
+        records('conflict'),
+      );
       return readWork(project, tally, pattern);
     },
     load(part, value) {
