@@ -1,34 +1,31 @@
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 
-import { SWIPE_DISTANCE } from '@/constants/sizes';
-import { isStrayTap } from '@/helpers/strayTap';
+import { followContact } from '@/helpers/contact';
 import { isTouch } from '@/helpers/useTouchGuard';
 
 export interface CountSurfaceProps extends PropsWithChildren {
   label: string;
+  /** What a screen reader says after the label, as it does not read what is drawn on the button. */
+  hint: string;
   disabled: boolean;
   onCount(byTouch: boolean): void;
 }
 
 /** Shows its press on touch and counts on release, however slow the press. A swipe does not count. */
-export function CountSurface({ label, disabled, onCount, children }: CountSurfaceProps): ReactNode {
-  const start = useRef({ x: 0, y: 0 });
-
-  function release(event: GestureResponderEvent): void {
-    const { pageX, pageY } = event.nativeEvent;
-    const isSwipe = Math.hypot(pageX - start.current.x, pageY - start.current.y) > SWIPE_DISTANCE;
-    if (!isTouch(event)) onCount(false);
-    else if (!isSwipe && !isStrayTap(event)) onCount(true);
-  }
-
+export function CountSurface({ label, hint, disabled, onCount, children }: CountSurfaceProps): ReactNode {
+  // Pressable follows the first finger on the glass, which may be the hand that holds the phone.
+  const [contact] = useState(followContact);
   return (
     <Pressable
       role="button"
       aria-label={label}
+      accessibilityHint={hint}
       disabled={disabled}
-      onTouchStart={({ nativeEvent }) => (start.current = { x: nativeEvent.pageX, y: nativeEvent.pageY })}
-      onPress={release}
+      onTouchStart={(event) => disabled || contact.land(event.nativeEvent.identifier, event)}
+      onTouchEnd={(event) => contact.lift(event.nativeEvent.identifier, event) && onCount(true)}
+      onPress={(event) => isTouch(event) || onCount(false)}
+      onAccessibilityTap={() => disabled || onCount(false)}
       style={({ pressed }) => [styles.surface, pressed && styles.pressed]}
     >
       {children}

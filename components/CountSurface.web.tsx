@@ -1,7 +1,6 @@
-import { useRef, type CSSProperties, type PointerEvent, type ReactNode } from 'react';
+import { useRef, useState, type CSSProperties, type PointerEvent, type ReactNode } from 'react';
 
-import { SWIPE_DISTANCE } from '@/constants/sizes';
-import { isStrayTap } from '@/helpers/strayTap';
+import { followContact } from '@/helpers/contact';
 
 import type { CountSurfaceProps } from './CountSurface';
 
@@ -24,25 +23,20 @@ const SURFACE: CSSProperties = {
 };
 
 /** Follows the pointer itself, because a phone's browser sends no click after a slow press. */
-export function CountSurface({ label, disabled, onCount, children }: CountSurfaceProps): ReactNode {
-  const press = useRef<{ id: number; x: number; y: number }>(null);
+export function CountSurface({ label, hint, disabled, onCount, children }: CountSurfaceProps): ReactNode {
+  const [contact] = useState(followContact);
   const releasedAt = useRef(-Infinity);
 
-  function begin({ button, pointerId, clientX, clientY, currentTarget }: PointerEvent<HTMLElement>): void {
-    if (disabled || button !== 0) return;
-    press.current = { id: pointerId, x: clientX, y: clientY };
-    currentTarget.style.opacity = '0.82';
+  function begin(event: PointerEvent<HTMLElement>): void {
+    if (disabled || event.button !== 0) return;
+    contact.land(event.pointerId, event);
+    event.currentTarget.style.opacity = '0.82';
   }
 
   function end(event: PointerEvent<HTMLElement>): void {
-    const { type, pointerId, clientX, clientY, timeStamp, currentTarget } = event;
-    const start = press.current;
-    if (start?.id !== pointerId) return;
-    press.current = null;
-    releasedAt.current = timeStamp;
-    currentTarget.style.opacity = '';
-    const isSwipe = Math.hypot(clientX - start.x, clientY - start.y) > SWIPE_DISTANCE;
-    if (type === 'pointerup' && !isSwipe && !isStrayTap(event)) onCount(true);
+    releasedAt.current = event.timeStamp;
+    event.currentTarget.style.opacity = '';
+    if (contact.lift(event.pointerId, event) && event.type === 'pointerup') onCount(true);
   }
 
   return (
@@ -50,6 +44,7 @@ export function CountSurface({ label, disabled, onCount, children }: CountSurfac
       type="button"
       data-counts
       aria-label={label}
+      aria-description={hint}
       disabled={disabled}
       style={SURFACE}
       onPointerDown={begin}

@@ -99,6 +99,7 @@ export function DragList<T extends { id: string }>(props: Props<T>): ReactNode {
         ref={list}
         data={items}
         // The row in hand has to stay mounted, as its gesture would end with it.
+        removeClippedSubviews={false}
         {...(isDragging && { windowSize: 61 })}
         getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
         onScroll={({ nativeEvent }) => (view.current.scrolled = nativeEvent.contentOffset.y)}

@@ -3,6 +3,8 @@ import {
   Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
+  type HostInstance,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -21,6 +23,17 @@ export interface PressProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): void;
 }
 
+let latest: HostInstance | null = null;
+
+/** The control that a screen reader returns to when the sheet that it opened closes. */
+export function lastPressed(): HostInstance | null {
+  return latest;
+}
+
+function notePress({ currentTarget }: GestureResponderEvent): void {
+  latest = currentTarget as HostInstance;
+}
+
 export function toggleProps(on: boolean | undefined): object {
   return { [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: on };
 }
@@ -28,6 +41,12 @@ export function toggleProps(on: boolean | undefined): object {
 /** Every control is one of these: big enough for a thumb, showing its press, and deaf to touches while locked. */
 export function Press({ label, on, style, onPress, role = 'button', ...props }: PressProps): ReactNode {
   const isLocked = useTouchGuard();
+
+  function press(event: GestureResponderEvent): void {
+    if (isTouch(event) && (isLocked() || isStrayTap(event))) return;
+    notePress(event);
+    onPress();
+  }
 
   // A browser presses only buttons with Space.
   function onKeyDown(event: KeyboardEvent): void {
@@ -43,7 +62,7 @@ export function Press({ label, on, style, onPress, role = 'button', ...props }: 
       {...toggleProps(on)}
       {...Platform.select({ web: { onKeyDown } })}
       {...props}
-      onPress={(event) => (isTouch(event) && (isLocked() || isStrayTap(event))) || onPress()}
+      onPress={press}
       style={({ pressed }) => [
         styles.base,
         style,

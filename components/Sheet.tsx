@@ -1,8 +1,8 @@
 import { useValue } from '@legendapp/state/react';
 import { useIsFocused } from '@react-navigation/native';
 import { useCardAnimation } from '@react-navigation/stack';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Animated, StyleSheet, useWindowDimensions, View, type Text as NativeText } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -37,6 +37,7 @@ export function Sheet({ title, action, children }: Props): ReactNode {
   const isFocused = useIsFocused();
   const isAsking = useValue(useApp().prompts.question$) !== null;
   const { progress } = useCardAnimation().current;
+  const heading = useRef<NativeText>(null);
   const [dragged] = useState(() => new Animated.Value(0));
 
   const drag = Gesture.Pan()
@@ -53,45 +54,37 @@ export function Sheet({ title, action, children }: Props): ReactNode {
   );
 
   return (
-    <Layer label={title} covered={!isFocused || isAsking} onEscape={close}>
-      <Animated.View style={[styles.scrim, { opacity: progress }]}>
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={(event) => isStrayTap(event) || close()}
-        />
-      </Animated.View>
-      <GestureHandlerRootView
-        style={[styles.stage, floats && styles.floatingStage, { paddingTop: insets.top + 16 }]}
-      >
-        <Animated.View
-          style={[
-            styles.sheet,
-            floats ? styles.floating : { paddingBottom: insets.bottom },
-            { transform: [{ translateY }] },
-          ]}
-        >
-          <GestureDetector gesture={drag}>
-            <View collapsable={false} style={styles.header}>
-              <RoundButton icon="close" label="Close" onPress={close} />
-              <Text level={2} variant="header" numberOfLines={2} style={styles.title}>
-                {title}
-              </Text>
-              <View style={styles.action}>{action}</View>
-            </View>
-          </GestureDetector>
-          {children}
+    <Layer label={title} title={heading} covered={!isFocused || isAsking} onEscape={close}>
+      <GestureHandlerRootView>
+        <Animated.View style={[styles.scrim, { opacity: progress }]}>
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={(event) => isStrayTap(event) || close()}
+          />
         </Animated.View>
+        <View style={[styles.stage, floats && styles.floatingStage, { paddingTop: insets.top + 16 }]}>
+          <Animated.View
+            style={[
+              styles.sheet,
+              floats ? styles.floating : { paddingBottom: insets.bottom },
+              { transform: [{ translateY }] },
+            ]}
+          >
+            <GestureDetector gesture={drag}>
+              <View collapsable={false} style={styles.header}>
+                <RoundButton icon="close" label="Close" onPress={close} />
+                <Text ref={heading} level={2} variant="header" numberOfLines={2} style={styles.title}>
+                  {title}
+                </Text>
+                <View style={styles.action}>{action}</View>
+              </View>
+            </GestureDetector>
+            {children}
+          </Animated.View>
+        </View>
       </GestureHandlerRootView>
     </Layer>
-  );
-}
-
-export function SheetBody({ children }: PropsWithChildren): ReactNode {
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().body}>
-      {children}
-    </ScrollView>
   );
 }
 
@@ -119,5 +112,4 @@ const useStyles = themed((colors) => ({
   },
   title: { flex: 1, textAlign: 'center' },
   action: { width: ROUND_BUTTON },
-  body: { gap: 14, padding: GUTTER, paddingTop: 4 },
 }));

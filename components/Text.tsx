@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 
 import { FONT_FAMILY, scalable } from '@/helpers/textSize';
@@ -46,6 +46,7 @@ export const typography = StyleSheet.create(
 ) as Record<Variant, TextStyle>;
 
 interface Props extends TextProps {
+  ref?: Ref<NativeText>;
   variant?: Variant;
   tone?: Tone;
   /** Makes it a heading of this level. */

@@ -16,6 +16,3 @@ export const SHORT_HEIGHT = 500;
 
 /** From this text size, things that stand side by side go under one another. */
 export const LARGE_TEXT = 1.35;
-
-/** A touch that travels further than this is a swipe, and does not count. */
-export const SWIPE_DISTANCE = 40;

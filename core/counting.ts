@@ -7,7 +7,7 @@ export interface RepeatPlan {
   startsAfter: number;
 }
 
-export type CounterRules = Pick<Count, 'max' | 'parentCounterId' | 'restartsEachRow'>;
+type CounterRules = Pick<Count, 'max' | 'parentCounterId' | 'restartsEachRow'>;
 
 /** Something that a person does to a project's counts. */
 export type Move = { counterId: string } & (
@@ -17,7 +17,7 @@ export type Move = { counterId: string } & (
   | { action: 'editCounter'; rules: CounterRules }
 );
 
-export interface Board {
+interface Board {
   rowId: string;
   counts: Counts;
   counters: Pick<Counter, 'id' | 'kind'>[];

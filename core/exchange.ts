@@ -14,7 +14,7 @@ const TOO_LARGE = `This is too large to sync. The limit is ${MAX_RECORD_BYTES} b
 // A reason quotes the path of the field at fault, and the sender chooses the keys in that path.
 const MAX_PATH_LENGTH = 120;
 
-export interface Revision {
+interface Revision {
   rev: number;
   record: SyncRecord;
 }

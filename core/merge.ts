@@ -18,7 +18,7 @@ export function differences<R extends VersionedRecord>(a: R, b: R): string[] {
   return VISIBLE_FIELDS[a.entity].filter((field) => a[field as keyof R] !== b[field as keyof R]);
 }
 
-export interface Merged {
+interface Merged {
   record: SyncRecord;
   /** The version that lost unseen. Merge it like a pushed record, as it may be stored already. */
   conflict?: Conflict;

@@ -14,6 +14,10 @@ export function percentOf(work: Work): number | null {
   return target ? Math.min(100, Math.round((done * 100) / target)) : null;
 }
 
+export function percentText(percent: number | null): string {
+  return percent === null ? '—' : `${percent}%`;
+}
+
 /** "3 of 8", or "3" for a counter with no max. */
 export function countText(count: Count): string {
   return count.max ? `${valueOf(count)} of ${count.max}` : `${valueOf(count)}`;

@@ -5,7 +5,7 @@ import { repeatOf, rowOf, type Work } from './work';
 
 export type Instruction = Pick<Step, 'id' | 'text' | 'fromRow' | 'toRow'>;
 
-export interface Guidance {
+interface Guidance {
   now: Instruction[];
   /** Null when the next row holds nothing new. */
   next: { row: number; instructions: Instruction[]; markers: Marker[] } | null;

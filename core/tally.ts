@@ -4,7 +4,7 @@ import { UNDO_DEPTH } from './limits';
 import type { CountEvent, Counts, Tally } from './records';
 import { UNWRITTEN } from './versions';
 
-export type Happening = Pick<CountEvent, 'id' | 'by' | 'action' | 'counterId' | 'source' | 'at'>;
+type Happening = Pick<CountEvent, 'id' | 'by' | 'action' | 'counterId' | 'source' | 'at'>;
 
 const TAPS: CountEvent['action'][] = ['add', 'subtract', 'deleteCounter'];
 const SET_UP: CountEvent['action'][] = ['setRepeat', 'endRepeat', 'editCounter', 'deleteCounter'];

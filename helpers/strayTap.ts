@@ -1,6 +1,6 @@
 const DOUBLE_TAP = { ms: 350, distance: 16 };
 
-interface Release {
+export interface Release {
   currentTarget: unknown;
   timeStamp: number;
   /** A browser numbers the clicks of a series in `detail`. */

@@ -6,15 +6,11 @@ export function capitalised(word: string): string {
   return word.charAt(0).toUpperCase() + word.slice(1);
 }
 
-export function percentText(percent: number | null): string {
-  return percent === null ? '—' : `${percent}%`;
-}
-
 export function rowsText({ fromRow, toRow }: Pick<Step, 'fromRow' | 'toRow'>): string {
   return fromRow === toRow ? `Row ${fromRow}` : `Rows ${fromRow}–${toRow}`;
 }
 
-export function plural(count: number, noun: string): string {
+function plural(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 

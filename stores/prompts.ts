@@ -1,6 +1,6 @@
 import { observable, type Observable } from '@legendapp/state';
 
-export interface Question {
+interface Question {
   title: string;
   message: string;
   /** The word on the button that goes ahead. */

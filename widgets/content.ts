@@ -1,4 +1,5 @@
 import type { WidgetSnapshot } from '@/core/ports/widgets';
+import { percentText } from '@/core/progress';
 
 export interface ProjectContent {
   name: string;
@@ -27,15 +28,16 @@ export function contentOf(snapshot: WidgetSnapshot | null): WidgetContent {
 
   const { projectId, name, row, percent, detail, instruction } = snapshot;
   const count = String(row);
-  const done = percent === null ? '' : `${percent}%`;
   return {
     url: `hookrow://project/${encodeURIComponent(projectId)}`,
-    label: [name, `row ${count}`, done, detail].filter(Boolean).join(', '),
+    label: [name, `row ${count}`, percent !== null && percentText(percent), detail]
+      .filter(Boolean)
+      .join(', '),
     project: {
       name,
       count,
       row: `Row ${count}`,
-      percent: done || '—',
+      percent: percentText(percent),
       filled: percent ?? 0,
       detail,
       instruction,

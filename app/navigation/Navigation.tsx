@@ -8,7 +8,8 @@ import { useTheme } from '@/helpers/theme';
 import { useHasSidebar } from '@/helpers/useHasSidebar';
 import { EASE, useReducedMotion } from '@/helpers/useMotion';
 
-import { CounterScreen } from '../project/CounterScreen';
+import { COUNTER_OPTIONS, CounterScreen } from '../project/CounterScreen';
+import { Pedal } from '../project/Pedal';
 import { Sidebar } from '../tabs/Sidebar';
 import { Tabs } from '../tabs/Tabs';
 import { linking } from './linking';
@@ -46,6 +47,7 @@ export function Navigation(): ReactNode {
 
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
+      <Pedal />
       <View style={styles.panes}>
         {hasSidebar && <Sidebar />}
         <View role="main" style={styles.main}>
@@ -57,7 +59,7 @@ export function Navigation(): ReactNode {
             }}
           >
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="Counter" component={CounterScreen} />
+            <Stack.Screen name="Counter" component={CounterScreen} options={COUNTER_OPTIONS} />
             <Stack.Screen
               name="Sheet"
               component={SheetRoute}

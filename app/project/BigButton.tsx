@@ -23,13 +23,20 @@ function labelFor(work: Work, id: string): string {
   return `Add one ${Object.hasOwn(UNITS, name) ? UNITS[name] : `to ${name}`}, currently ${valueOf(countOf(work.counts, id))}`;
 }
 
+function useLastCounted(): string {
+  const work$ = useApp().ledger.works$[useSitting().projectId];
+  const ago = useTimeAgo(() => work$?.tally.countedAt.get() ?? null);
+  return ago ? `Last counted ${ago}` : 'Tap as you finish each one';
+}
+
 /** Apart from its face, so that a tap gives it a new name without drawing the face again. */
-function Surface({ children }: PropsWithChildren): ReactNode {
+function Surface({ hint, children }: PropsWithChildren<{ hint: string }>): ReactNode {
   const { step, pickedId } = useSitting();
   const isLocked = useTouchGuard();
   return (
     <CountSurface
       label={useWork((work) => labelFor(work, pickedId(work)))}
+      hint={hint}
       disabled={!useProject(isEditable)}
       onCount={(byTouch) => (byTouch && isLocked()) || step('add', 'tap')}
     >
@@ -38,7 +45,7 @@ function Surface({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-function Face(): ReactNode {
+function Face({ footnote }: { footnote: string }): ReactNode {
   const styles = useStyles();
   const { pickedId } = useSitting();
   const { locked$, voice } = useApp();
@@ -70,27 +77,21 @@ function Face(): ReactNode {
             Hold the lock to unlock
           </Text>
         )}
-        {!(locked && isCrowded) && <LastCounted />}
+        {!(locked && isCrowded) && (
+          <Text variant="footnote" tone="onAccent" style={styles.centred}>
+            {footnote}
+          </Text>
+        )}
       </View>
     </View>
   );
 }
 
-function LastCounted(): ReactNode {
-  const styles = useStyles();
-  const work$ = useApp().ledger.works$[useSitting().projectId];
-  const ago = useTimeAgo(() => work$?.tally.countedAt.get() ?? null);
-  return (
-    <Text variant="footnote" tone="onAccent" style={styles.centred}>
-      {ago ? `Last counted ${ago}` : 'Tap as you finish each one'}
-    </Text>
-  );
-}
-
 export function BigButton(): ReactNode {
+  const lastCounted = useLastCounted();
   return (
-    <Surface>
-      <Face />
+    <Surface hint={lastCounted}>
+      <Face footnote={lastCounted} />
     </Surface>
   );
 }

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SHORT_HEIGHT, TOUCH } from '@/constants/sizes';
+import { SHORT_HEIGHT } from '@/constants/sizes';
 import { useApp } from '@/helpers/appContext';
 import { useTheme } from '@/helpers/theme';
-import { ProjectContext, useProject } from '@/helpers/useWork';
+import { ProjectContext } from '@/helpers/useWork';
 
 import type { Routes } from '../navigation/routes';
 import { BigButton } from './BigButton';
@@ -21,7 +21,10 @@ import { Toolbar, TOOLBAR_MIN_HEIGHT } from './Toolbar';
 
 const EDGE = 16;
 /** The header, the figures, four lines of instruction and a banner, at the default text size. */
-const READING_HEIGHT = 330;
+const READING_HEIGHT = 350;
+
+/** The back swipe starts only in the margin, or it would take taps from the big button. */
+export const COUNTER_OPTIONS = { gestureResponseDistance: EDGE };
 
 export function CounterScreen({ route }: StackScreenProps<Routes, 'Counter'>): ReactNode {
   const { projectId } = route.params;
@@ -43,7 +46,6 @@ function Layout(): ReactNode {
   const insets = useSafeAreaInsets();
   const { fontScale, largeText } = useTheme();
   const leftHanded = useValue(useApp().settings$.leftHanded);
-  const hasPieces = useProject(({ project }) => project.piecesTarget !== null);
 
   const onItsSide = height < SHORT_HEIGHT && width > height;
   const sideBySide = { flexDirection: leftHanded ? 'row-reverse' : 'row' } as const;
@@ -53,8 +55,7 @@ function Layout(): ReactNode {
     paddingLeft: Math.max(insets.left, EDGE),
     paddingRight: Math.max(insets.right, EDGE),
   };
-  const reading =
-    READING_HEIGHT * fontScale + (hasPieces ? TOUCH : 0) + edges.paddingTop + edges.paddingBottom;
+  const reading = READING_HEIGHT * fontScale + edges.paddingTop + edges.paddingBottom;
   const controlsHeight = Math.max(
     TOOLBAR_MIN_HEIGHT,
     largeText ? 0 : Math.ceil(height * 0.51),

@@ -7,71 +7,82 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { RADIUS, TOUCH } from '@/constants/sizes';
 import { countOf, valueOf } from '@/core/chain';
-import { percentOf, piecesText } from '@/core/progress';
+import { percentOf, percentText, piecesText } from '@/core/progress';
 import { counterName, isEditable, piecesCounterOf, repeatOf, rowOf, type Work } from '@/core/work';
 import { useProject, useSitting, useWork } from '@/helpers/useWork';
-import { percentText } from '@/helpers/wording';
 
 import { useGo } from '../navigation/useGo';
 import { Tile, type Figure } from './Tile';
 
 function figureOf(work: Work, id: string): Figure {
   const count = countOf(work.counts, id);
-  return { name: counterName(work, id), value: valueOf(count), max: count.max };
+  return { value: valueOf(count), max: count.max };
 }
 
-function rowFigureOf(work: Work): Figure {
-  const repeat = repeatOf(work);
-  if (!repeat) return figureOf(work, work.rowId);
-  // Until the repeat starts its row stays at 0, which would look like taps that did not count.
-  if (rowOf(work) < repeat.startsAfter)
-    return { name: 'Set-up row', value: rowOf(work), max: repeat.startsAfter };
-  return { ...figureOf(work, work.rowId), name: `${counterName(work, work.rowId)} in repeat` };
+/** Until the repeat starts its row stays at 0, which would look like taps that did not count. */
+function setUpFigureOf(work: Work): Figure | null {
+  const max = repeatOf(work)?.startsAfter ?? 0;
+  return rowOf(work) < max ? { value: rowOf(work), max } : null;
 }
 
-function RowTile(): ReactNode {
+function rowNameOf(work: Work): string {
+  if (setUpFigureOf(work)) return 'Set-up row';
+  return `${counterName(work, work.rowId)}${repeatOf(work) ? ' in repeat' : ''}`;
+}
+
+/** The row, the repeat, and the stitches or whichever other counter the big button drives. */
+function Tiles(): ReactNode {
   const { pick, pickedId } = useSitting();
-  const { id, ...tile } = useWork((work) => ({
-    id: work.rowId,
-    picked: pickedId(work) === work.rowId,
-    ...rowFigureOf(work),
-  }));
-  return <Tile large {...tile} onPress={() => pick(id)} />;
-}
-
-function RepeatTile(): ReactNode {
   const go = useGo();
-  const editable = useProject(isEditable);
-  const figure = useWork((work) => {
-    const repeat = repeatOf(work);
-    return repeat && figureOf(work, repeat.counterId);
-  });
-  if (figure) return <Tile {...figure} onPress={() => go.sheet(editable ? 'repeat' : 'counters')} />;
-  return (
-    editable && (
-      <Tile
-        name="Repeat"
-        value="Set up"
-        max={null}
-        label="Set up repeat"
-        onPress={() => go.sheet('repeat')}
-      />
-    )
-  );
-}
-
-/** The stitches, or whichever other counter the big button drives. */
-function SideTile(): ReactNode {
-  const { pick, pickedId } = useSitting();
-  const side = useWork((work) => {
+  const { row, repeat, side, picked, editable } = useWork((work) => {
+    const named = (id: string | undefined) => (id ? { id, name: counterName(work, id) } : null);
     const id = pickedId(work);
-    const picked = id !== work.rowId && id !== repeatOf(work)?.counterId;
-    const shownId = picked ? id : work.counters.find(({ kind }) => kind === 'stitch')?.id;
-    return shownId
-      ? { nextId: picked ? work.rowId : shownId, tile: { picked, ...figureOf(work, shownId) } }
-      : null;
+    const repeatId = repeatOf(work)?.counterId;
+    const hasOwnTile = id === work.rowId || id === repeatId;
+    return {
+      row: { id: work.rowId, name: rowNameOf(work) },
+      repeat: named(repeatId),
+      side: named(hasOwnTile ? work.counters.find(({ kind }) => kind === 'stitch')?.id : id),
+      picked: id,
+      editable: isEditable(work),
+    };
   });
-  return side && <Tile {...side.tile} onPress={() => pick(side.nextId)} />;
+  const openRepeat = (): void => go.sheet(editable ? 'repeat' : 'counters');
+
+  return (
+    <View style={styles.line}>
+      <Tile
+        look="large"
+        name={row.name}
+        figure={(work) => setUpFigureOf(work) ?? figureOf(work, row.id)}
+        picked={picked === row.id}
+        onPress={() => pick(row.id)}
+      />
+      <View style={[styles.line, styles.tiles]}>
+        {repeat ? (
+          <Tile name={repeat.name} figure={(work) => figureOf(work, repeat.id)} onPress={openRepeat} />
+        ) : (
+          editable && (
+            <Tile
+              look="inviting"
+              name="Repeat"
+              label="Set up repeat"
+              figure={() => ({ value: 'Set up', max: null })}
+              onPress={openRepeat}
+            />
+          )
+        )}
+        {side && (
+          <Tile
+            name={side.name}
+            figure={(work) => figureOf(work, side.id)}
+            picked={picked === side.id}
+            onPress={() => pick(picked === side.id ? row.id : side.id)}
+          />
+        )}
+      </View>
+    </View>
+  );
 }
 
 function Progress(): ReactNode {
@@ -88,7 +99,6 @@ function Pieces(): ReactNode {
   const { move } = useSitting();
   const text = useWork(piecesText);
   const counterId = useWork((work) => (isEditable(work) ? piecesCounterOf(work)?.id : undefined));
-  if (!text) return null;
   return (
     <View style={[styles.line, styles.pieces]}>
       <Text variant="label">{text}</Text>
@@ -107,15 +117,9 @@ function Pieces(): ReactNode {
 export function Figures({ compact }: { compact: boolean }): ReactNode {
   return (
     <Card radius={RADIUS.today} style={compact ? styles.compactCard : styles.card}>
-      <View style={styles.line}>
-        <RowTile />
-        <View style={[styles.line, styles.tiles]}>
-          <RepeatTile />
-          <SideTile />
-        </View>
-      </View>
+      <Tiles />
       <Progress />
-      <Pieces />
+      {useProject(({ project }) => project.piecesTarget !== null) && <Pieces />}
     </Card>
   );
 }

@@ -1,6 +1,5 @@
 import { useValue } from '@legendapp/state/react';
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useSyncExternalStore, type ReactNode } from 'react';
 
 import { Announcement } from '@/components/Announcement';
 import { countOf } from '@/core/chain';
@@ -9,7 +8,7 @@ import { counterName, isEditable, repeatOf, rowOf, type Work } from '@/core/work
 import { useApp } from '@/helpers/appContext';
 import { useProject, useSitting } from '@/helpers/useWork';
 
-import { useOnLeaving } from './useOnLeaving';
+import { useStackDepth } from './useStackDepth';
 
 function spokenCount(work: Work, pickedId: string): string {
   const others = new Set([repeatOf(work)?.counterId ?? pickedId, pickedId]);
@@ -18,25 +17,28 @@ function spokenCount(work: Work, pickedId: string): string {
   return [`Row ${rowOf(work)} done`, ...named].join(', ');
 }
 
-/** What the Counter does unseen: it hears pedals, keeps the screen on, and tells a screen reader each count. */
+/** What the Counter does unseen: it keeps the screen on, ends voice, and tells a screen reader each count. */
 export function HandsFree(): ReactNode {
   const { adapters, settings$, voice } = useApp();
-  const sitting = useSitting();
   const editable = useProject(isEditable);
   const staysAwake =
     useValue(() => settings$.keepAwake.get() || voice.state$.status.get() !== 'off') && editable;
 
-  const onPedal = useCallback(() => sitting.step('add', 'key'), [sitting]);
-  adapters.usePedal(useIsFocused() && editable, onPedal);
-
   useEffect(() => (staysAwake ? adapters.screenLock.keepAwake() : undefined), [adapters, staysAwake]);
 
-  useOnLeaving(voice.stop);
+  const isOpen = useStackDepth() > 0;
+  useLayoutEffect(() => (isOpen ? voice.stop : undefined), [isOpen, voice]);
   useEffect(() => {
     if (!editable) voice.stop();
   }, [editable, voice]);
 
-  return <CountAnnouncement />;
+  const isPaused = useValue(voice.state$.status) === 'paused';
+  return (
+    <>
+      <CountAnnouncement />
+      {isPaused && <Announcement text="Voice is paused" />}
+    </>
+  );
 }
 
 function CountAnnouncement(): ReactNode {

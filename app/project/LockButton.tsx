@@ -31,8 +31,7 @@ export function LockButton(): ReactNode {
       role="button"
       aria-label="Lock"
       {...toggleProps(locked)}
-      accessibilityActions={[{ name: 'activate' }]}
-      onAccessibilityAction={toggle}
+      onAccessibilityTap={toggle}
       onPress={(event) => (isTouch(event) && isLocked()) || toggle()}
       onLongPress={toggle}
       delayLongPress={HOLD_MS}

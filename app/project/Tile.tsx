@@ -3,43 +3,61 @@ import type { ReactNode } from 'react';
 import { Press } from '@/components/Press';
 import { Text } from '@/components/Text';
 import { RADIUS } from '@/constants/sizes';
+import type { Work } from '@/core/work';
 import { themed } from '@/helpers/theme';
+import { useWork } from '@/helpers/useWork';
 
 export interface Figure {
-  name: string;
   value: number | string;
   max: number | null;
 }
 
-interface Props extends Figure {
-  large?: boolean;
+interface Props {
+  figure(work: Work): Figure;
+  look?: 'large' | 'small' | 'inviting';
   /** Whether the big button drives it. Absent for a tile that does something else. */
   picked?: boolean;
   label?: string;
   onPress(): void;
 }
 
-export function Tile({ name, value, max, large, picked, label, onPress }: Props): ReactNode {
+const VARIANTS = { large: 'count', small: 'tile', inviting: 'label' } as const;
+
+/** Follows the count by itself, so that a tap draws the number again and not the button around it. */
+function Value({ figure, look = 'small', picked }: Props): ReactNode {
+  const { value, max } = useWork(figure);
+  return (
+    <Text variant={VARIANTS[look]} tone={picked || look === 'inviting' ? 'accentText' : 'body'}>
+      {value}
+      {max !== null && <Text variant={look === 'large' ? 'strong' : 'tag'}>{` of ${max}`}</Text>}
+    </Text>
+  );
+}
+
+export function Tile({ name, ...props }: Props & { name: string }): ReactNode {
+  const { look, picked, label, onPress } = props;
   const styles = useStyles();
-  const outOf = max ? ` of ${max}` : '';
-  const isWords = typeof value === 'string';
   return (
     <Press
-      label={label ?? `${name}, ${value}${outOf}`}
+      label={label}
       on={picked}
-      style={large ? styles.large : [styles.tile, isWords && styles.inviting, picked && styles.picked]}
+      style={
+        look === 'large'
+          ? styles.large
+          : [styles.tile, look === 'inviting' && styles.inviting, picked && styles.picked]
+      }
       onPress={onPress}
     >
-      <Text variant="tileName" tone="secondary" numberOfLines={1} style={name.length > 13 && styles.longName}>
+      <Text
+        aria-label={`${name},`}
+        variant="tileName"
+        tone="secondary"
+        numberOfLines={1}
+        style={name.length > 13 && styles.longName}
+      >
         {name}
       </Text>
-      <Text
-        variant={large ? 'count' : isWords ? 'label' : 'tile'}
-        tone={picked || isWords ? 'accentText' : 'body'}
-      >
-        {value}
-        {outOf !== '' && <Text variant={large ? 'strong' : 'tag'}>{outOf}</Text>}
-      </Text>
+      <Value {...props} />
     </Press>
   );
 }

@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
-import { Sheet, SheetBody } from '@/components/Sheet';
+import { Sheet } from '@/components/Sheet';
+import { SheetBody } from '@/components/SheetBody';
 import { Text } from '@/components/Text';
 import { hues } from '@/constants/palette';
 import type { Project } from '@/core/records';

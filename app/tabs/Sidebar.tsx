@@ -1,30 +1,21 @@
-import { NavigationContainerRefContext } from '@react-navigation/native';
-import { use, useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SIDEBAR } from '@/constants/sizes';
 import { themed } from '@/helpers/theme';
 
 import { screenOf } from '../navigation/linking';
-import type { TabName } from '../navigation/routes';
+import { useRootState } from '../navigation/useRootState';
 import { AppTabBar } from './AppTabBar';
 import { ProjectList } from './dashboard/ProjectList';
 
 export function Sidebar(): ReactNode {
-  const root = use(NavigationContainerRefContext);
-  const [tab, setTab] = useState<TabName>('Dashboard');
-
-  useEffect(() => {
-    function follow(): void {
-      const state = root?.isReady() ? root.getRootState() : undefined;
-      setTab(state && screenOf(state)?.name === 'Settings' ? 'Settings' : 'Dashboard');
-    }
-    follow();
-    return root?.addListener('state', follow);
-  }, [root]);
+  const state = useRootState();
+  const tab = state && screenOf(state)?.name === 'Settings' ? 'Settings' : 'Dashboard';
+  const isCovered = state?.routes.at(-1)?.name === 'Sheet';
 
   return (
-    <View role="navigation" aria-label="Projects" style={useStyles().sidebar}>
+    <View role="navigation" aria-label="Projects" aria-hidden={isCovered} style={useStyles().sidebar}>
       <ProjectList inSidebar />
       <AppTabBar current={tab} />
     </View>

@@ -9,10 +9,11 @@ import { useClose } from '@/helpers/useClose';
 import { useUnloadQuestion } from '@/helpers/useUnloadQuestion';
 
 import { RoundButton } from '../RoundButton';
-import { Sheet, SheetBody } from '../Sheet';
+import { Sheet } from '../Sheet';
+import { SheetBody } from '../SheetBody';
 import { useWhenEditable } from './useWhenEditable';
 
-export interface FormActions {
+interface FormActions {
   /** Saves and closes, if every field is valid. With `again`, it starts afresh in place of closing. */
   save(again?: () => void): void;
   /** Goes somewhere without asking about unsaved changes. */

@@ -11,7 +11,7 @@ export interface Mail {
   code: string | undefined;
 }
 
-export interface Inbox {
+interface Inbox {
   url: string;
   close(): Promise<void>;
 }

@@ -3,7 +3,7 @@ import { MAX_PUSH_BYTES, PAGE_SIZE } from '@/core/limits';
 import { SyncFailure, type Session, type SyncServer } from '@/core/ports/sync';
 
 const FAILURES = { unreachable: 'offline', timeOut: 'offline', fail: 'error', refuse: 'refused' } as const;
-export type Fault = keyof typeof FAILURES;
+type Fault = keyof typeof FAILURES;
 
 /** Records are kept as JSON, in the order of their revs, so that no object is shared with a device. */
 interface Contents {
@@ -17,9 +17,9 @@ interface Account extends Contents {
   heldPulls: Set<() => void>;
 }
 
-export type MemoryBackup = ReadonlyMap<object, Contents>;
+type MemoryBackup = ReadonlyMap<object, Contents>;
 
-export interface MemoryServer {
+interface MemoryServer {
   /** A new session, and a new account if the address has none. */
   signIn(email: string): Session;
   connect(token: string): SyncServer;

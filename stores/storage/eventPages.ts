@@ -9,7 +9,7 @@ export const OPEN_PAGE = 0;
 
 type Page = Map<string, Held<CountEvent>>;
 
-export interface EventPages {
+interface EventPages {
   find(id: string): Held<CountEvent> | undefined;
   pageOf(id: string): number | undefined;
   eventsOn(page: number): Held<CountEvent>[];

@@ -20,7 +20,7 @@ interface Write {
 }
 
 /** `trimmed`: everything is saved, but old history had to go. */
-export type SaveProblem = 'trimmed' | 'full' | 'failed';
+type SaveProblem = 'trimmed' | 'full' | 'failed';
 
 export interface Vault {
   problem$: Observable<SaveProblem | null>;

@@ -29,7 +29,7 @@ export interface Account {
   syncNow(): Promise<void>;
 }
 
-export interface AccountAdapters {
+interface AccountAdapters {
   signIn: SignIn;
   connect(token: string): SyncServer;
   lifecycle: Lifecycle;

@@ -7,7 +7,7 @@ import { createListen } from './listen';
 import { createMicrophone } from './microphone';
 import { createReplies } from './replies';
 
-export type Outcome = 'done' | 'unchanged' | Refusal;
+type Outcome = 'done' | 'unchanged' | Refusal;
 
 export interface VoiceState {
   /** Stays `listening` through restarts and replies, so that the indicator does not flicker. */
@@ -45,7 +45,7 @@ interface Parts {
 }
 
 /** From turning voice on until turning it off. Whatever arrives late is checked against it. */
-interface Sitting {
+interface Spell {
   target: VoiceTarget;
   language: VoiceLanguage;
   cancel?: Unsubscribe;
@@ -56,14 +56,14 @@ export function createVoice({ recognizer, speaker, lifecycle, language, sayAloud
   const microphone = createMicrophone(recognizer);
   const listen = createListen(recognizer, microphone, lifecycle);
   const replies = createReplies(speaker, microphone);
-  let current: Sitting | null = null;
+  let current: Spell | null = null;
   /** What `say` was given during the utterance that is being carried out. */
   let asides: string[] | null = null;
 
-  function switchTo(sitting: Sitting | null): void {
+  function switchTo(spell: Spell | null): void {
     current?.cancel?.();
     replies.cancel();
-    current = sitting;
+    current = spell;
   }
 
   function turnOff(problem: VoiceProblem | null): void {
@@ -72,19 +72,19 @@ export function createVoice({ recognizer, speaker, lifecycle, language, sayAloud
   }
 
   function start(target: VoiceTarget): void {
-    const sitting: Sitting = { target, language: language() };
-    switchTo(sitting);
-    sitting.cancel = listen(sitting.language, {
-      onUtterance: (utterance) => obey(utterance, sitting),
+    const spell: Spell = { target, language: language() };
+    switchTo(spell);
+    spell.cancel = listen(spell.language, {
+      onUtterance: (utterance) => obey(utterance, spell),
       onStatus: (status) => state$.status.set(status),
       onEnd: turnOff,
     });
     state$.set({ status: 'starting', problem: null, heard: null });
   }
 
-  function obey(utterance: Utterance, sitting: Sitting): void {
-    const { target } = sitting;
-    const commands = commandsIn(utterance, sitting.language);
+  function obey(utterance: Utterance, spell: Spell): void {
+    const { target } = spell;
+    const commands = commandsIn(utterance, spell.language);
     if (!commands.length)
       return void state$.heard.set({ phrase: utterance.phrase, outcome: 'not-understood' });
 
@@ -95,7 +95,7 @@ export function createVoice({ recognizer, speaker, lifecycle, language, sayAloud
       for (const command of commands) {
         if (command === 'stop') break;
         outcomes.add(target.carryOut(command));
-        if (current !== sitting) return;
+        if (current !== spell) return;
       }
     } finally {
       asides = null;
@@ -108,14 +108,14 @@ export function createVoice({ recognizer, speaker, lifecycle, language, sayAloud
       outcome: refusals[0] ?? (unchanged ? 'unchanged' : 'done'),
     });
 
-    const words = LANGUAGES[sitting.language].replies;
+    const words = LANGUAGES[spell.language].replies;
     const row = sayAloud() && target.row() !== rowBefore ? [`${words.row} ${target.row()}`] : [];
     const reply = [...row, ...joined, ...refusals.map((refusal) => words[refusal])].join('. ');
     if (commands.includes('stop')) {
       turnOff(null);
       target.stopped();
     }
-    if (reply) replies.say(reply, sitting.language);
+    if (reply) replies.say(reply, spell.language);
   }
 
   return {
@@ -126,12 +126,12 @@ export function createVoice({ recognizer, speaker, lifecycle, language, sayAloud
       if (state$.status.peek() === 'paused') microphone.send('resume');
     },
     download() {
-      const sitting = current;
-      if (!sitting || state$.problem.peek() !== 'download') return;
+      const spell = current;
+      if (!spell || state$.problem.peek() !== 'download') return;
       state$.assign({ status: 'downloading', problem: null });
-      recognizer.download(sitting.language).then(
-        () => current === sitting && start(sitting.target),
-        () => current === sitting && turnOff('failed'),
+      recognizer.download(spell.language).then(
+        () => current === spell && start(spell.target),
+        () => current === spell && turnOff('failed'),
       );
     },
     say(text) {

@@ -8,10 +8,10 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { RADIUS } from '@/constants/sizes';
 import type { Glance } from '@/core/glance';
+import { percentText } from '@/core/progress';
 import { useApp } from '@/helpers/appContext';
 import { themed } from '@/helpers/theme';
 import { useTimeAgo } from '@/helpers/useTimeAgo';
-import { percentText } from '@/helpers/wording';
 
 import { useGo } from '../../navigation/useGo';
 

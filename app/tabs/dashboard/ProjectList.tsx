@@ -2,7 +2,6 @@ import { useValue } from '@legendapp/state/react';
 import { useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { PROJECT_STATUSES } from '@/core/limits';
@@ -10,10 +9,10 @@ import type { Project } from '@/core/records';
 import { useApp } from '@/helpers/appContext';
 import { capitalised } from '@/helpers/wording';
 
-import { useSignInBanner, useStorageBanner } from '../../appBanners';
 import { usePagePadding } from '../usePagePadding';
 import { NoProjects } from './NoProjects';
 import { ProjectCard } from './ProjectCard';
+import { Warnings } from './Warnings';
 
 const NONE: Record<Project['status'], string> = {
   active: 'No active projects. Start one with the + button.',
@@ -24,7 +23,6 @@ const NONE: Record<Project['status'], string> = {
 export function ProjectList({ inSidebar = false }: { inSidebar?: boolean }): ReactNode {
   const { today, ...lists } = useValue(useApp().glances$.lists);
   const [status, setStatus] = useState<Project['status']>('active');
-  const banners = [useStorageBanner(), useSignInBanner()];
   const hasProjects = PROJECT_STATUSES.some((each) => lists[each].length > 0);
   const list = useRef<FlatList<string>>(null);
   const wasHidden = useRef(false);
@@ -40,7 +38,7 @@ export function ProjectList({ inSidebar = false }: { inSidebar?: boolean }): Rea
       <Text level={1} variant="title">
         Hookrow
       </Text>
-      {banners.map((banner) => banner && !inSidebar && <Banner key={banner.text} {...banner} />)}
+      {!inSidebar && <Warnings />}
       {today && <ProjectCard projectId={today} look="today" />}
       {hasProjects && (
         <View style={styles.chips}>

@@ -2,24 +2,22 @@ import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { useApp } from '@/helpers/appContext';
 
-import { useSignInBanner, useStorageBanner } from '../../appBanners';
 import { useGo } from '../../navigation/useGo';
 import { usePagePadding } from '../usePagePadding';
 import { NoProjects } from './NoProjects';
+import { Warnings } from './Warnings';
 
 /** What stands beside the sidebar until a project is opened. */
 export function Welcome(): ReactNode {
   const { today, paused, finished } = useValue(useApp().glances$.lists);
-  const banners = [useStorageBanner(), useSignInBanner()];
   const go = useGo();
   return (
     <ScrollView contentContainerStyle={[usePagePadding(), { gap: 12 }]}>
-      {banners.map((banner) => banner && <Banner key={banner.text} {...banner} />)}
+      <Warnings />
       {today ? (
         <Notice
           icon="tap"
