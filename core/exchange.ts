@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { PAGE_SIZE } from './limits';
 import { merge } from './merge';
 import type { PullAnswer, PushAnswer, Rejection } from './ports/sync';
@@ -7,9 +9,12 @@ import { isVersioned } from './versions';
 /** Keeps a page within the device's time-out on a poor connection. A larger record comes alone. */
 export const MAX_PAGE_BYTES = 1_000_000;
 
-/** A Tally of about 7,500 counters. Listing all that is wrong with a larger record could exhaust memory. */
+/** A Tally of about 7,500 counters. */
 const MAX_RECORD_BYTES = 1_000_000;
 const TOO_LARGE = `This is too large to sync. The limit is ${MAX_RECORD_BYTES} bytes.`;
+
+/** Listing all that is wrong with a record is slow, so a push gets that for only this much of its bad input. */
+const MAX_EXPLAINED_BYTES = 100_000;
 
 // A reason quotes the path of the field at fault, and the sender chooses the keys in that path.
 const MAX_PATH_LENGTH = 120;
@@ -32,6 +37,7 @@ export interface Ledger {
 export function push(ledger: Ledger, batch: unknown[], now: number): PushAnswer {
   const rejected: Rejection[] = [];
   const merged = new Map<string, SyncRecord>();
+  let explainedBytes = 0;
 
   function take(pushed: SyncRecord): void {
     const key = `${pushed.entity}:${pushed.id}`;
@@ -41,10 +47,16 @@ export function push(ledger: Ledger, batch: unknown[], now: number): PushAnswer 
   }
 
   batch.forEach((candidate, index) => {
-    if (bytesAsJson(candidate) > MAX_RECORD_BYTES) return void rejected.push({ index, reason: TOO_LARGE });
+    const reject = (reason: string): void => void rejected.push({ index, reason });
+    const bytes = bytesAsJson(candidate);
+    if (bytes > MAX_RECORD_BYTES) return reject(TOO_LARGE);
+    if (explainedBytes + bytes > MAX_EXPLAINED_BYTES && !z.validate(syncRecord, candidate)) {
+      return reject('This is not a valid record.');
+    }
     const parsed = syncRecord.safeParse(candidate);
-    if (parsed.success) take(parsed.data);
-    else rejected.push({ index, reason: reasonFor(parsed.error.issues) });
+    if (parsed.success) return take(parsed.data);
+    explainedBytes += bytes;
+    reject(reasonFor(parsed.error.issues));
   });
 
   // A pull may stop between pages. This order gives a device no Tally without its Events and Conflicts.

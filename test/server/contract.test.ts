@@ -155,6 +155,15 @@ describe.each(Object.entries(subjects))('%s', (_name, start) => {
     expect((await pullAll(tablet)).records).toHaveLength(51);
   });
 
+  it('explains only the start of a mass of bad records, and still takes the good one after it', async () => {
+    const wordy = times(100, () => project({ notes: 'x'.repeat(2001) }));
+    const { rejected } = await phone.push([...wordy, at40]);
+    expect(rejected).toHaveLength(100);
+    expect(rejected[0]!.reason).toMatch(/^notes: /);
+    expect(rejected[99]!.reason).toBe('This is not a valid record.');
+    expect((await tablet.pull(0)).records).toEqual([at40]);
+  });
+
   it('stores none of a push that is too long or too large', async () => {
     await expect(phone.push(times(PAGE_SIZE + 1, () => at40))).rejects.toMatchObject({ kind: 'error' });
     await expect(phone.push([at40, project({ notes: 'é'.repeat(2e6) })])).rejects.toMatchObject({
