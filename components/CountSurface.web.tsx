@@ -29,6 +29,8 @@ export function CountSurface({ label, hint, disabled, onCount, children }: Count
 
   function begin(event: PointerEvent<HTMLElement>): void {
     if (disabled || event.button !== 0) return;
+    // Spares the tap the mouse events that a browser would send after it.
+    event.preventDefault();
     contact.land(event.pointerId, event);
     event.currentTarget.style.opacity = '0.82';
   }

@@ -1,7 +1,5 @@
-import type { Observable } from '@legendapp/state';
-import { useValue } from '@legendapp/state/react';
 import isEqual from 'fast-deep-equal';
-import { createContext, use, useState } from 'react';
+import { createContext, use, useState, useSyncExternalStore } from 'react';
 
 import type { Work } from '@/core/work';
 import type { Sitting } from '@/stores/sitting';
@@ -17,19 +15,10 @@ export function useSitting(): Sitting {
 
 /** Renders again only when what `select` gives has changed, so that a tap redraws just its own figures. */
 export function useWork<T>(select: (work: Work) => T): T {
-  return useSelection(select, (work$) => work$.get());
-}
-
-/** Like useWork, for what only an edit changes. A tap does not even run `select`. */
-export function useProject<T>(select: (work: Pick<Work, 'project'>) => T): T {
-  return useSelection(select, (work$) => work$.project.get() && work$.peek());
-}
-
-function useSelection<T>(select: (work: Work) => T, read: (work$: Observable<Work>) => Work | undefined): T {
-  const work$ = useApp().ledger.works$[use(ProjectContext)];
+  const { onChange, work } = useSitting();
   const [steady] = useState(keepingEqual<T>);
   // A project can leave the view a moment before its screen does, when another account signs in.
-  return useValue(() => steady(work$ && read(work$), select));
+  return useSyncExternalStore(onChange, () => steady(work(), select));
 }
 
 function keepingEqual<T>(): (work: Work | undefined, select: (work: Work) => T) => T {

@@ -3,6 +3,7 @@ import { batch, observable, type Observable } from '@legendapp/state';
 import { countOf } from '@/core/chain';
 import type { Move } from '@/core/counting';
 import { markersFiredBy, type DueMarker } from '@/core/markers';
+import type { Unsubscribe } from '@/core/ports/device';
 import { completedRepeat, rolledOver } from '@/core/progress';
 import type { CountEvent } from '@/core/records';
 import { rowOf, type Work } from '@/core/work';
@@ -23,6 +24,9 @@ interface SittingState {
 export interface Sitting {
   projectId: string;
   state$: Observable<SittingState>;
+  work(): Work | undefined;
+  /** Tells at once of a change to the project, its banners or its picked counter. */
+  onChange(listener: () => void): Unsubscribe;
   /** The counter that the big button drives. */
   pickedId(work: Work): string;
   pick(counterId: string): void;
@@ -39,10 +43,20 @@ export function createSitting(parts: SittingParts, projectId: string): Sitting {
   const { ledger, counting, projects, settings$, voice, feel } = parts;
   const state$ = observable<SittingState>({ markers: [], repeatsComplete: null });
   const picked$ = settings$.picked[projectId];
+  // The Counter has two dozen readers. One subscription for all of them takes much less of a tap than one each.
+  const listeners = new Set<() => void>();
+  let current = ledger.work(projectId);
+  let picked = picked$?.peek();
 
   function pickedId(work: Work): string {
-    const id = picked$?.get();
-    return id && work.counters.some((counter) => counter.id === id) ? id : work.rowId;
+    return picked && work.counters.some(({ id }) => id === picked) ? picked : work.rowId;
+  }
+
+  function refresh(): void {
+    current = ledger.work(projectId);
+    picked = picked$?.peek();
+    retireBanners();
+    listeners.forEach((listener) => listener());
   }
 
   function retireBanners(): void {
@@ -89,11 +103,16 @@ export function createSitting(parts: SittingParts, projectId: string): Sitting {
     return event;
   }
 
-  ledger.works$[projectId]?.counts.onChange(retireBanners);
+  for (const source$ of [ledger.works$[projectId], picked$, state$]) source$?.onChange(refresh);
 
   return {
     projectId,
     state$,
+    work: () => current,
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
     pickedId,
     pick: (id) => (id === ledger.work(projectId)?.rowId ? picked$?.delete() : picked$?.set(id)),
     step(action, source) {

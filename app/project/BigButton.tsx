@@ -11,7 +11,7 @@ import { useApp } from '@/helpers/appContext';
 import { themed, useTheme } from '@/helpers/theme';
 import { useTimeAgo } from '@/helpers/useTimeAgo';
 import { useTouchGuard } from '@/helpers/useTouchGuard';
-import { useProject, useSitting, useWork } from '@/helpers/useWork';
+import { useSitting, useWork } from '@/helpers/useWork';
 
 import { VoiceIndicator } from './VoiceIndicator';
 
@@ -37,7 +37,7 @@ function Surface({ hint, children }: PropsWithChildren<{ hint: string }>): React
     <CountSurface
       label={useWork((work) => labelFor(work, pickedId(work)))}
       hint={hint}
-      disabled={!useProject(isEditable)}
+      disabled={!useWork(isEditable)}
       onCount={(byTouch) => (byTouch && isLocked()) || step('add', 'tap')}
     >
       {children}
@@ -52,7 +52,7 @@ function Face({ footnote }: { footnote: string }): ReactNode {
   const { largeText } = useTheme();
   const locked = useValue(locked$);
   const isCrowded = useValue(() => largeText && voice.state$.status.get() !== 'off');
-  const editable = useProject(isEditable);
+  const editable = useWork(isEditable);
   const name = useWork((work) => counterName(work, pickedId(work)));
   return (
     <View style={styles.face}>

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Banner, type BannerProps } from '@/components/Banner';
 import { repeatOf } from '@/core/work';
 import { useApp } from '@/helpers/appContext';
-import { useProject, useSitting, useWork } from '@/helpers/useWork';
+import { useSitting, useWork } from '@/helpers/useWork';
 import { markerText } from '@/helpers/wording';
 
 import { useSignInBanner, useStorageBanner } from '../appBanners';
@@ -16,7 +16,7 @@ function useMarkerBanner(): BannerProps | null {
   // A marker may be edited or deleted while its banner is up.
   const due = useWork((work) =>
     markers
-      .get()
+      .peek()
       .flatMap(({ marker: { id }, row }) =>
         work.markers.filter((marker) => marker.id === id).map((marker) => ({ marker, row })),
       ),
@@ -46,7 +46,7 @@ function useRepeatsCompleteBanner(): BannerProps | null {
 function useFinishedBanner(): BannerProps | null {
   const { projects } = useApp();
   const { projectId } = useSitting();
-  const isFinished = useProject(({ project }) => project.status === 'finished');
+  const isFinished = useWork(({ project }) => project.status === 'finished');
   const reopen = { title: 'Reopen project', onPress: () => projects.setStatus(projectId, 'active') };
   return isFinished ? { icon: 'finish', text: 'Read-only until reopened', actions: [reopen] } : null;
 }

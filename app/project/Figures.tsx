@@ -9,7 +9,7 @@ import { RADIUS, TOUCH } from '@/constants/sizes';
 import { countOf, valueOf } from '@/core/chain';
 import { percentOf, percentText, piecesText } from '@/core/progress';
 import { counterName, isEditable, piecesCounterOf, repeatOf, rowOf, type Work } from '@/core/work';
-import { useProject, useSitting, useWork } from '@/helpers/useWork';
+import { useSitting, useWork } from '@/helpers/useWork';
 
 import { useGo } from '../navigation/useGo';
 import { Tile, type Figure } from './Tile';
@@ -119,7 +119,7 @@ export function Figures({ compact }: { compact: boolean }): ReactNode {
     <Card radius={RADIUS.today} style={compact ? styles.compactCard : styles.card}>
       <Tiles />
       <Progress />
-      {useProject(({ project }) => project.piecesTarget !== null) && <Pieces />}
+      {useWork(({ project }) => project.piecesTarget !== null) && <Pieces />}
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { countOf } from '@/core/chain';
 import { countText } from '@/core/progress';
 import { counterName, isEditable, repeatOf, rowOf, type Work } from '@/core/work';
 import { useApp } from '@/helpers/appContext';
-import { useProject, useSitting } from '@/helpers/useWork';
+import { useSitting, useWork } from '@/helpers/useWork';
 
 import { useStackDepth } from './useStackDepth';
 
@@ -20,7 +20,7 @@ function spokenCount(work: Work, pickedId: string): string {
 /** What the Counter does unseen: it keeps the screen on, ends voice, and tells a screen reader each count. */
 export function HandsFree(): ReactNode {
   const { adapters, settings$, voice } = useApp();
-  const editable = useProject(isEditable);
+  const editable = useWork(isEditable);
   const staysAwake =
     useValue(() => settings$.keepAwake.get() || voice.state$.status.get() !== 'off') && editable;
 

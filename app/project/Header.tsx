@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RoundButton } from '@/components/RoundButton';
 import { Text } from '@/components/Text';
-import { useProject } from '@/helpers/useWork';
+import { useWork } from '@/helpers/useWork';
 
 import { useGo } from '../navigation/useGo';
 import { LockButton } from './LockButton';
@@ -14,7 +14,7 @@ export function Header(): ReactNode {
     <View style={styles.header}>
       <RoundButton icon="back" label="Back" onPress={() => go.tab('Dashboard')} />
       <Text level={1} variant="header" numberOfLines={1} style={styles.name}>
-        {useProject(({ project }) => project.name)}
+        {useWork(({ project }) => project.name)}
       </Text>
       <LockButton />
       <RoundButton icon="more" label="More" onPress={() => go.sheet('menu')} />

@@ -10,7 +10,7 @@ import { RADIUS, TOUCH } from '@/constants/sizes';
 import { isEditable } from '@/core/work';
 import { useApp } from '@/helpers/appContext';
 import { themed } from '@/helpers/theme';
-import { useProject, useSitting, useWork } from '@/helpers/useWork';
+import { useSitting, useWork } from '@/helpers/useWork';
 
 import { useGo } from '../navigation/useGo';
 import { useStartVoice } from './useVoiceBanner';
@@ -57,7 +57,7 @@ function UndoTool(): ReactNode {
 export function Toolbar(): ReactNode {
   const go = useGo();
   const { step } = useSitting();
-  const disabled = !useProject(isEditable);
+  const disabled = !useWork(isEditable);
   return (
     <View style={useStyles().toolbar}>
       <Tool icon="steps" word="Steps" onPress={() => go.sheet('steps')} />

@@ -10,7 +10,7 @@ import { hues } from '@/constants/palette';
 import type { CountEvent } from '@/core/records';
 import { useApp } from '@/helpers/appContext';
 import { useTheme } from '@/helpers/theme';
-import { useProject, useWork } from '@/helpers/useWork';
+import { useWork } from '@/helpers/useWork';
 import { describeEvent } from '@/helpers/wording';
 
 const SOURCES = {
@@ -60,7 +60,7 @@ export function HistorySheet(): ReactNode {
     <Sheet title="History">
       <SheetList
         tabIndex={0}
-        data={useProject(({ project }) => counting.history(project.id))}
+        data={useWork(({ project }) => counting.history(project.id))}
         renderItem={({ item }) => <EventRow event={item} />}
         ListEmptyComponent={
           <Notice

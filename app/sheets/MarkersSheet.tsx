@@ -5,7 +5,7 @@ import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { fillsCard, ListCard, SheetList } from '@/components/SheetList';
 import { isEditable } from '@/core/work';
-import { useProject, useWork } from '@/helpers/useWork';
+import { useWork } from '@/helpers/useWork';
 import { markerPlace } from '@/helpers/wording';
 
 import { useGo } from '../navigation/useGo';
@@ -13,7 +13,7 @@ import { AddButton } from './AddButton';
 
 export function MarkersSheet(): ReactNode {
   const go = useGo();
-  const editable = useProject(isEditable);
+  const editable = useWork(isEditable);
   return (
     <Sheet title="Markers" action={<AddButton what="marker" />}>
       <SheetList

@@ -10,14 +10,14 @@ import { hues } from '@/constants/palette';
 import type { Project } from '@/core/records';
 import { useApp } from '@/helpers/appContext';
 import { useClose } from '@/helpers/useClose';
-import { useProject } from '@/helpers/useWork';
+import { useWork } from '@/helpers/useWork';
 
 import { useGo } from '../navigation/useGo';
 import { DeleteProjectButton } from './ProjectForm';
 
 export function MenuSheet(): ReactNode {
   const { projects, prompts, feel } = useApp();
-  const { id, name, status, notes } = useProject(({ project }) => project);
+  const { id, name, status, notes } = useWork(({ project }) => project);
   const go = useGo();
   const close = useClose();
   const isOpen = status !== 'finished';

@@ -8,7 +8,7 @@ import { TextField } from '@/components/form/TextField';
 import { projectForm } from '@/core/forms';
 import { PROJECT_TYPES } from '@/core/limits';
 import { useApp } from '@/helpers/appContext';
-import { useProject } from '@/helpers/useWork';
+import { useWork } from '@/helpers/useWork';
 
 import { useGo } from '../navigation/useGo';
 
@@ -45,7 +45,7 @@ export function NewProjectForm(): ReactNode {
 
 export function EditProjectForm(): ReactNode {
   const { projects } = useApp();
-  const { id, name, type, targetRows, piecesTarget, notes } = useProject(({ project }) => project);
+  const { id, name, type, targetRows, piecesTarget, notes } = useWork(({ project }) => project);
   const values = { name, type, targetRows: typed(targetRows), piecesTarget: typed(piecesTarget), notes };
   return (
     <FormSheet
@@ -62,7 +62,7 @@ export function EditProjectForm(): ReactNode {
 
 export function DeleteProjectButton(): ReactNode {
   const { projects, prompts } = useApp();
-  const { id, name } = useProject(({ project }) => project);
+  const { id, name } = useWork(({ project }) => project);
   function remove(): void {
     projects.setDeleted(id, true);
     prompts.toast('Project deleted');

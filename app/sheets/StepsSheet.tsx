@@ -17,7 +17,7 @@ import { guidanceOf } from '@/core/steps';
 import { isEditable } from '@/core/work';
 import { useApp } from '@/helpers/appContext';
 import { useTheme } from '@/helpers/theme';
-import { useProject, useWork } from '@/helpers/useWork';
+import { useWork } from '@/helpers/useWork';
 import { rowsText } from '@/helpers/wording';
 
 import { useGo } from '../navigation/useGo';
@@ -81,7 +81,7 @@ function StepList(): ReactNode {
   const { fontScale, largeText } = useTheme();
   const move = useMoveStep();
   const steps = useWork((work) => work.steps);
-  const editable = useProject(isEditable);
+  const editable = useWork(isEditable);
   const currentId = useWork((work) => guidanceOf(work).now[0]?.id);
   const current = steps.findIndex(({ id }) => id === currentId);
   const rowHeight = Math.ceil((TEXT_HEIGHT + (largeText ? 18 : 0)) * fontScale) + 16 + LIST_GAP;
