@@ -76,7 +76,8 @@ export function createLedger(cupboard: Cupboard, shelves: Shelves, clock: Clock)
     batch(() => {
       for (const folder of changed) {
         const work = folder.work();
-        if (work) works$[folder.projectId]?.set(work);
+        // A Work is replaced whole, so there is no need to compare it field by field.
+        if (work) works$[folder.projectId]?.set(ObservableHint.opaque(work));
       }
     });
     if (changes.length > 0) announce();

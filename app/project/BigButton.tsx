@@ -25,7 +25,7 @@ function labelFor(work: Work, id: string): string {
 
 function useLastCounted(): string {
   const work$ = useApp().ledger.works$[useSitting().projectId];
-  const ago = useTimeAgo(() => work$?.tally.countedAt.get() ?? null);
+  const ago = useTimeAgo(() => work$?.get()?.tally.countedAt ?? null);
   return ago ? `Last counted ${ago}` : 'Tap as you finish each one';
 }
 

@@ -29,7 +29,7 @@ export const COUNTER_OPTIONS = { gestureResponseDistance: EDGE };
 export function CounterScreen({ route }: StackScreenProps<Routes, 'Counter'>): ReactNode {
   const { projectId } = route.params;
   const { works$ } = useApp().ledger;
-  const exists = useValue(() => works$[projectId]?.project.deleted.get() === false);
+  const exists = useValue(() => works$[projectId]?.get()?.project.deleted === false);
 
   if (!exists) return <Gone />;
   return (
