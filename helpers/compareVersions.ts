@@ -44,7 +44,7 @@ function countFact(work: Work, counts: Counts, id: string): Fact {
     restartsEachRow !== countOf(work.counts, id).restartsEachRow &&
       (restartsEachRow ? 'starts again on each row' : 'runs on across rows'),
   ];
-  return [nameOf(id), parts.filter(Boolean).join(', ')];
+  return [nameOf(id), parts.filter(Boolean).join('\n')];
 }
 
 /** What differs between the sides of an Offer, in words. */
