@@ -31,13 +31,13 @@ test.each(['signed out', 'signed in', 'offline'])(
   },
 );
 
-test('a tap reads no other project, and wakes only those who watch what it changed', async () => {
+test('a tap reads no other project, and wakes only those who watch its own', async () => {
   const device = await openDevice();
   const [id, otherId] = [device.newProject(), device.newProject()];
   const touched: string[] = [];
   Object.defineProperty(device.work(otherId).project, 'notes', { get: () => touched.push('other') });
-  device.ledger.works$[id]!.counts.onChange(() => touched.push('counts'));
-  device.ledger.works$[id]!.project.onChange(() => touched.push('project'));
+  device.ledger.works$[id]!.onChange(() => touched.push('counts'));
+  device.ledger.works$[otherId]!.onChange(() => touched.push('the other project'));
   device.tap(id, 2);
   expect(touched).toEqual(['counts', 'counts']);
 });
