@@ -4,7 +4,7 @@ import { Press } from '@/components/Press';
 import { Text } from '@/components/Text';
 import { RADIUS } from '@/constants/sizes';
 import type { Work } from '@/core/work';
-import { themed } from '@/helpers/theme';
+import { themed, useTheme } from '@/helpers/theme';
 import { useWork } from '@/helpers/useWork';
 
 export interface Figure {
@@ -37,13 +37,14 @@ function Value({ figure, look = 'small', picked }: Props): ReactNode {
 export function Tile({ name, ...props }: Props & { name: string }): ReactNode {
   const { look, picked, label, onPress } = props;
   const styles = useStyles();
+  const { largeText } = useTheme();
   return (
     <Press
       label={label}
       on={picked}
       style={
         look === 'large'
-          ? styles.large
+          ? [styles.large, largeText && styles.oneLine]
           : [styles.tile, look === 'inviting' && styles.inviting, picked && styles.picked]
       }
       onPress={onPress}
@@ -64,6 +65,7 @@ export function Tile({ name, ...props }: Props & { name: string }): ReactNode {
 
 const useStyles = themed((colors) => ({
   large: { flexGrow: 1, maxWidth: '100%', borderRadius: RADIUS.well },
+  oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
   tile: {
     minWidth: 72,
     maxWidth: '100%',
