@@ -55,14 +55,12 @@ export function createSitting(parts: SittingParts, projectId: string): Sitting {
   function refresh(): void {
     current = ledger.work(projectId);
     picked = picked$?.peek();
-    retireBanners();
+    if (current) retireBanners(current);
     listeners.forEach((listener) => listener());
   }
 
-  function retireBanners(): void {
-    const work = ledger.work(projectId);
+  function retireBanners(work: Work): void {
     const { markers, repeatsComplete } = state$.peek();
-    if (!work) return;
     const isCurrent = ({ firedAt }: { firedAt: number }): boolean =>
       rowOf(work) >= firedAt && rowOf(work) < firedAt + BANNER_ROWS;
     if (!markers.every(isCurrent)) state$.markers.set(markers.filter(isCurrent));

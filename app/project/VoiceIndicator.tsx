@@ -19,9 +19,7 @@ const OUTCOME: Record<NonNullable<VoiceState['heard']>['outcome'], string> = {
   done: '',
   unchanged: 'Already at 0',
   'not-understood': "Didn't catch that",
-  'nothing-to-undo': 'Nothing to undo',
-  'no-repeat': 'No repeat is set up',
-  finished: 'This project is finished',
+  ...LANGUAGES.en.replies,
 };
 
 /** Drawn on the big button, so that it moves nothing and takes no touches. */

@@ -32,8 +32,9 @@ export function pageRoutes({ codes, mailer, log }: Services, redirectUris: strin
 
   function showEmailForm(response: Response, error?: string): void {
     const { code_challenge, links } = signInOf(response.req);
-    const email = typedIn(response.req, 'email') ?? codes.sentTo(code_challenge);
-    const hasCode = codes.sentTo(code_challenge) !== undefined;
+    const sentTo = codes.sentTo(code_challenge);
+    const email = typedIn(response.req, 'email') ?? sentTo;
+    const hasCode = sentTo !== undefined;
     show(response, <EmailPage links={links} email={email} hasCode={hasCode} error={error} />);
   }
 

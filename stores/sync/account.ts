@@ -1,7 +1,7 @@
 import { observable, type Observable } from '@legendapp/state';
 
-import type { Lifecycle, Network } from '@/core/ports/device';
-import { SyncFailure, type Session, type SignIn, type SyncServer } from '@/core/ports/sync';
+import type { StoreAdapters } from '@/core/ports/adapters';
+import { SyncFailure, type Session, type SyncServer } from '@/core/ports/sync';
 
 import type { Ledger } from '../ledger';
 import type { Cupboard } from '../storage/cupboard';
@@ -29,12 +29,7 @@ export interface Account {
   syncNow(): Promise<void>;
 }
 
-interface AccountAdapters {
-  signIn: SignIn;
-  connect(token: string): SyncServer;
-  lifecycle: Lifecycle;
-  network: Network;
-}
+type AccountAdapters = Pick<StoreAdapters, 'signIn' | 'connect' | 'lifecycle' | 'network'>;
 
 interface AccountParts {
   cupboard: Cupboard;

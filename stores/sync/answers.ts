@@ -11,12 +11,12 @@ export function answerConflict(ledger: Ledger, projectId: string, conflictId: st
   const work = ledger.work(projectId);
   const offer = work && offersOf(work).find(({ conflict }) => conflict.id === conflictId);
   if (!offer || (answer === 'addBoth' && !offer.sum)) return;
-  const changes = answer === 'keep' ? [] : settle(ledger, offer, answer);
+  const changes = answer === 'keep' ? [] : settle(ledger, work.rowId, offer, answer);
   ledger.commit([...changes, { ...offer.conflict, answered: true }]);
 }
 
 /** A version that has seen both sides. */
-function settle(ledger: Ledger, offer: Offer, action: Exclude<Answer, 'keep'>): SyncRecord[] {
+function settle(ledger: Ledger, rowId: string, offer: Offer, action: Exclude<Answer, 'keep'>): SyncRecord[] {
   const { loser } = offer.conflict;
   const current = ledger.revise({ ...offer.current, seen: seenByEither(offer.current.seen, loser.seen) });
   if (current.entity !== 'tally' || loser.entity !== 'tally') {
@@ -25,12 +25,11 @@ function settle(ledger: Ledger, offer: Offer, action: Exclude<Answer, 'keep'>): 
   }
 
   const sum = action === 'addBoth' ? offer.sum : null;
-  const counterId = ledger.work(current.id)?.rowId ?? current.id;
   const happening = {
     id: ledger.newId(),
     by: current.by,
     action,
-    counterId,
+    counterId: rowId,
     source: 'tap',
     at: ledger.now(),
   } as const;
