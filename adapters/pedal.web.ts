@@ -4,17 +4,20 @@ import { COUNTING_KEYS, PRESS_KEYS } from '@/constants/keys';
 import type { UsePedal } from '@/core/ports/device';
 
 const CONTROL = ':is(button, input, select, [role=tab])';
+const TOUCHABLE = '#root :is(button:not([data-counts]), [role=tab])';
 
 // A touched control keeps focus, or gets it back from its sheet. A pedal that sends Enter must not press it.
-let touched: Element | null = null;
+let touched: HTMLElement | null = null;
+let isHeld = false;
 addEventListener(
   'pointerdown',
   ({ target }) => {
-    if (target instanceof Element && target.closest('#root'))
-      touched = target.closest('button:not([data-counts]), [role=tab]');
+    isHeld = true;
+    if (target instanceof Element) touched = target.closest<HTMLElement>(TOUCHABLE) ?? touched;
   },
   true,
 );
+for (const end of ['pointerup', 'pointercancel']) addEventListener(end, () => (isHeld = false), true);
 addEventListener('keydown', ({ key }) => key === 'Tab' && (touched = null), true);
 
 function isForAnotherControl(key: string): boolean {
@@ -51,6 +54,8 @@ export const usePedal: UsePedal = (active, onPedal) => {
 
 /** Once it has let go, the control takes keys again when it is given focus on purpose. */
 function releaseTouched(): void {
-  if (touched instanceof HTMLElement) touched.blur();
+  // Losing focus would end a press in progress, such as the hold that opens the lock.
+  if (isHeld) return;
+  touched?.blur();
   touched = null;
 }

@@ -27,7 +27,8 @@ export function Layer({ label, covered, onEscape, children }: LayerProps): React
       if (openers !== chain) return;
       const standing = chain.filter((opener) => opener?.isConnected);
       const outer = (openers = standing.slice(0, -1));
-      setTimeout(() => openers === outer && (standing.at(-1) as HTMLElement | undefined)?.focus());
+      // After Modal's own attempt, but before any further touch or key, which a timer could come after.
+      queueMicrotask(() => openers === outer && (standing.at(-1) as HTMLElement | undefined)?.focus());
     };
   }, [chain]);
 

@@ -45,6 +45,30 @@ test('a keyboard opens the lock with no hold, and a held mouse does too', async 
   await app.expectRow(1);
 });
 
+test('a hold opens the lock on a device too busy to finish the last press first', async ({ app, page }) => {
+  await page.clock.install();
+  await app.open();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await app.press('Lock');
+  await expectLocked(app, true);
+  await page.mouse.down();
+  await page.clock.resume();
+  await expectLocked(app, false);
+});
+
+test('a pedal counts during a hold on the lock, and the hold goes on', async ({ app, page }) => {
+  await app.open();
+  await app.press('Lock');
+  await expect(app.button('Lock')).not.toBeFocused();
+  await page.mouse.down();
+  for (const key of ['Enter', 'Space', 'PageDown']) await page.keyboard.press(key);
+  await expectLocked(app, false);
+  await page.mouse.up();
+  await page.keyboard.press('Enter');
+  await app.expectRow(4);
+  await expectLocked(app, false);
+});
+
 test('each counting key adds one, however long it is held', async ({ app, page }) => {
   await app.open();
   let row = 0;
