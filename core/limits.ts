@@ -15,3 +15,6 @@ export const PAGE_SIZE = 500;
 
 /** The largest body that a push may have, in bytes. */
 export const MAX_PUSH_BYTES = 4_000_000;
+
+/** Keeps a page within the device's time-out on a poor connection. A larger record comes alone. */
+export const MAX_PAGE_BYTES = 1_000_000;

@@ -2,7 +2,7 @@ import type { Request } from 'express';
 import createError from 'http-errors';
 import type { z } from 'zod';
 
-import { reasonFor } from '@/core/exchange';
+import { reasonFor } from '@/core/screening';
 
 import type { Account, Accounts } from './accounts';
 

@@ -1,6 +1,7 @@
-import { bytesAsJson, isUpToDate, pull, push, type Ledger } from '@/core/exchange';
+import { isUpToDate, pull, push, type Ledger } from '@/core/exchange';
 import { MAX_PUSH_BYTES, PAGE_SIZE } from '@/core/limits';
 import { SyncFailure, type Session, type SyncServer } from '@/core/ports/sync';
+import { bytesAsJson } from '@/core/screening';
 
 const FAILURES = { unreachable: 'offline', timeOut: 'offline', fail: 'error', refuse: 'refused' } as const;
 type Fault = keyof typeof FAILURES;

@@ -4,8 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { createSyncServer } from '@/adapters/syncServer';
-import { MAX_PAGE_BYTES } from '@/core/exchange';
-import { PAGE_SIZE } from '@/core/limits';
+import { MAX_PAGE_BYTES, PAGE_SIZE } from '@/core/limits';
 import type { SyncServer } from '@/core/ports/sync';
 import type { Conflict, SyncRecord } from '@/core/records';
 import { createMemoryServer } from '@/dev/sync/memoryServer';
@@ -87,6 +86,28 @@ describe.each(Object.entries(subjects))('%s', (_name, start) => {
     await tablet.push([{ ...(records[0] as Conflict), answered: true }]);
     await phone.push([at45]);
     expect((await phone.pull(0)).records).toEqual([{ ...records[0], answered: true }, at43]);
+  });
+
+  it('sends the winner’s Events again after a fork, up to a page’s worth, and not for counting on', async () => {
+    const [count] = Object.values(at40.counts);
+    const after = Object.fromEntries(times(3000, () => [randomUUID(), count!]));
+    const ids = times(3, () => randomUUID());
+    const taps = ids.map((id, age) => ({
+      ...event(blanket.id),
+      id,
+      previousId: ids[age + 1] ?? null,
+      after,
+    }));
+    const base = { ...at40, lastEventId: ids[0]!, undosLeft: 3 };
+    await phone.push([base, ...taps]);
+    const newsOf = async (pushed: SyncRecord) => {
+      const { cursor } = await pullAll(phone);
+      await phone.push([pushed]);
+      const { records, more } = await phone.pull(cursor);
+      return [...records.map(({ id }) => id), more];
+    };
+    expect(await newsOf(countedTo(base, 45, A, 10))).toEqual([blanket.id, false]);
+    expect(await newsOf(countedTo(base, 45, B, 20))).toEqual([ids[0], ids[1], blanket.id, false]);
   });
 
   it('merges two versions in one batch, and never brings an undone Event back', async () => {

@@ -1,8 +1,10 @@
 import { expect } from 'vitest';
 
+import { PAGE_SIZE } from '@/core/limits';
 import type { Tally } from '@/core/records';
 import { repeatOf } from '@/core/work';
 
+import { undoDepth } from '../storage/reading';
 import { offlineDevice, runScenarios, saveCounter, sync, type Pair } from './pair';
 
 const FOUR_ROWS = { rows: 4, repeats: null, startsAfter: 0 };
@@ -24,6 +26,24 @@ runScenarios({
     pair.inOrder[0].tap(pair.id, 4);
     await pair.meet();
     expect(pair.rows()).toEqual([47, { other: 45, sum: 52 }]);
+  },
+
+  async 'undo goes all the way back on a device whose long run lost'({ a, b, id, meet }) {
+    a.tap(id, 300);
+    await sync(a);
+    b.tap(id, 3);
+    await meet();
+    expect([a.row(id), undoDepth(a, id), undoDepth(b, id)]).toEqual([43, 43, 43]);
+  },
+
+  async 'so it does when the winner’s Events follow in a later push'({ a, b, id, meet }) {
+    a.tap(id, 300);
+    await sync(a);
+    for (let row = 1; row <= PAGE_SIZE; row++)
+      b.pattern.saveStep(id, undefined, { text: 'Turn', fromRow: row, toRow: row });
+    b.tap(id, 3);
+    await meet();
+    expect([a.row(id), undoDepth(a, id), undoDepth(b, id)]).toEqual([43, 43, 43]);
   },
 
   async 'add-twice'(pair) {

@@ -87,10 +87,9 @@ function checkOnlyOwnInView({ owners }: World, device: Device) {
   }
 }
 
-/** A longer history may have been pruned of Events whose Tally won only later. */
 function checkUndos(device: Device) {
   for (const { project, tally } of viewOf(device)) {
-    if (project.status === 'finished' || device.counting.history(project.id).length >= 100) continue;
+    if (project.status === 'finished') continue;
     assert.equal([...device.counting.undoable(project.id)].length, tally.undosLeft, 'An undo is lost');
   }
 }
