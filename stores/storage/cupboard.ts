@@ -76,7 +76,7 @@ export async function openCupboard(storage: KeyValueStorage, newId: () => string
 function salvaged(folder: Folder, part: string, freshId: string): VersionedRecord | undefined {
   const { projectId } = folder;
   const [entity, id] = part.split('.');
-  if (entity === 'tally') return salvagedTally(projectId, folder.records('event'), freshId);
+  if (entity === 'tally') return folder.spare() ?? salvagedTally(projectId, folder.records('event'), freshId);
   if (entity === 'project') return salvagedProject(projectId, folder.records('counter'), freshId);
   const project = folder.find('project', projectId)?.record;
   return entity === 'counter' && id && project ? salvagedCounter(project, id) : undefined;

@@ -11,6 +11,9 @@ import type { Vault } from './vault';
 /** The Tally shares this key with the newest Events, so a tap and its undo are saved whole or not at all. */
 const TALLY_PART = 'tally';
 
+/** A second copy of the Tally alone, so that no one unreadable key can cost a count. */
+const SPARE_PART = 'spare';
+
 type StoredPage = PackedEvents & { tally?: Held<Tally> };
 
 /** One project's records, in memory and in storage. */
@@ -24,6 +27,8 @@ export interface Folder {
   /** Undefined until both the Project and its Tally are here, as row 0 would be a wrong count. */
   work(): Work | undefined;
   load(part: string, value: unknown): void;
+  /** The spare Tally, as it was when the app opened. */
+  spare(): Tally | undefined;
   /** Shows a record without saving it, so that its key is used again if it can be read next time. */
   standIn(record: VersionedRecord): void;
   hold(held: Held): void;
@@ -39,6 +44,7 @@ export function createFolder(vault: Vault, shelf: string, projectId: string): Fo
   const events = createEventPages();
   const unsent = new Set<Held>();
   let pattern: Pattern | undefined;
+  let spare: Tally | undefined;
   // Only a change to a closed page is worth a look, which spares 19 taps in 20.
   let mayHaveExpired = false;
 
@@ -113,6 +119,7 @@ export function createFolder(vault: Vault, shelf: string, projectId: string): Fo
       return readWork(project, tally, pattern);
     },
     load(part, value) {
+      if (part === SPARE_PART) return void (spare = value as Tally);
       const page = pageIn(part);
       const single = page === undefined ? (value as Held) : (value as StoredPage).tally;
       if (single) tracking([single.record], () => parts.set(part, single));
@@ -123,10 +130,12 @@ export function createFolder(vault: Vault, shelf: string, projectId: string): Fo
         () => events.load(page, loaded),
       );
     },
+    spare: () => spare,
     standIn: (record) =>
       tracking([record], () => parts.set(partOf(record.entity, record.id), { record, pending: 0 })),
     hold(held) {
       const { entity, id } = held.record;
+      const isNewTally = entity === 'tally' && held.record !== find(entity, id)?.record;
       tracking([held.record], () => {
         if (entity !== 'event') return void parts.set(partOf(entity, id), held);
         const closed = events.put(held as Held<CountEvent>);
@@ -135,6 +144,7 @@ export function createFolder(vault: Vault, shelf: string, projectId: string): Fo
       });
       if (entity !== 'event' && entity !== 'tally') pattern = undefined;
       save(partOf(entity, id));
+      if (isNewTally) vault.put(keyOf(SPARE_PART), () => held.record);
     },
     isSaved: ({ entity, id }) => vault.isSaved(keyOf(partOf(entity, id))),
     pruneHistory(keepUnsent, limit = Infinity) {

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import type { MemoryStorage } from '../support/memoryStorage';
 import { startStandIn } from '../sync/backends';
 import { newEmail, pairAtRow40, sync, viewOf } from '../sync/pair';
-import { undoDepth } from './reading';
+import { tapSlowly, undoDepth } from './reading';
 
 const rewrite = (change: (text: string) => string) => (storage: MemoryStorage, key: string) =>
   storage.values.set(key, change(storage.values.get(key)!));
@@ -18,7 +18,8 @@ const HARMS = {
 
 /** What each kind of key costs when it is lost. Everything else has to be as it was. */
 const LOSSES = {
-  '/tally': { row: 40, undos: 0, questions: 1 },
+  '/tally': { undos: 0 },
+  '/spare': {},
   '/events.1': { undos: 23 },
   '/project$': { name: 'Recovered project' },
   '/counter.': {},
@@ -85,9 +86,19 @@ describe.each(Object.entries(LOSSES))('the key %s', (kind, loss) => {
   });
 });
 
-test('counting on from a salvaged row offers the row that the server has', async () => {
+test('rows that were never sent outlive a damaged Tally, and reach the other device', async () => {
   const { a, id, meet, rows } = await pairAtRow40(await startStandIn());
+  await tapSlowly(a, id, 5);
   a.storage.damage(a.storage.keys(/tally$/)[0]!);
+  await a.restart();
+  a.tap(id, 2);
+  await meet();
+  expect(rows()).toEqual([47]);
+});
+
+test('with its spare damaged too, counting on offers the row that the server has', async () => {
+  const { a, id, meet, rows } = await pairAtRow40(await startStandIn());
+  for (const key of a.storage.keys(/(tally|spare)$/)) a.storage.damage(key);
   await a.restart();
   a.tap(id, 2);
   await meet();
