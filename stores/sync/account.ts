@@ -84,15 +84,20 @@ export function createAccount(adapters: AccountAdapters, parts: AccountParts): A
   }
 
   function onStatus(status: SyncStatus | 'refused'): void {
-    if (status === 'refused') return void end({ standing: 'expired', status: 'idle' });
+    // The session is kept, so that the next launch is refused too and asks again.
+    if (status === 'refused') return end({ standing: 'expired', status: 'idle' });
     state$.assign({ status, ...summarise(ledger), ...(status === 'idle' && { syncedAt: ledger.now() }) });
   }
 
-  function end(state: Partial<AccountState>): Promise<void> {
+  function end(state: Partial<AccountState>): void {
     link?.ending.abort();
     link = undefined;
-    shelves.signOut();
     state$.assign(state);
+  }
+
+  function forgetSession(): Promise<void> {
+    shelves.signOut();
+    end(SIGNED_OUT);
     return adapters.signIn.forget();
   }
 
@@ -107,12 +112,9 @@ export function createAccount(adapters: AccountAdapters, parts: AccountParts): A
     if (state$.standing.peek() !== 'signedOut') state$.assign(summarise(ledger));
   });
 
-  if (parts.stored) {
-    begin(parts.stored);
-  } else {
-    ledger.refresh();
-    finishInterruptedSignIn();
-  }
+  if (parts.stored) begin(parts.stored);
+  else ledger.refresh();
+  finishInterruptedSignIn();
   // Android can deliver the link only after it has reported the browser closed.
   adapters.lifecycle.onPhase((phase) => phase === 'active' && !link && finishInterruptedSignIn());
 
@@ -124,7 +126,7 @@ export function createAccount(adapters: AccountAdapters, parts: AccountParts): A
     },
     async signOut() {
       const server = link?.server;
-      await end(SIGNED_OUT);
+      await forgetSession();
       // Signing out works offline too. The token is gone from this device either way.
       await server?.signOut().catch(() => undefined);
     },
@@ -137,7 +139,7 @@ export function createAccount(adapters: AccountAdapters, parts: AccountParts): A
       requeueAll(ledger);
       shelves.disown();
       bookmarks.save(removing.email, undefined);
-      await end(SIGNED_OUT);
+      await forgetSession();
     },
     async syncNow() {
       requeueRejected(ledger);

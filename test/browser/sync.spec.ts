@@ -95,9 +95,24 @@ test('a refused session asks for a sign-in, and counting goes on meanwhile', asy
   ).toBeOK();
   await app.tap();
   await expect(app.banner).toContainText('Sign in again');
+  await page.reload();
+  await expect(app.banner).toContainText('Sign in again');
   await app.tap();
   await app.signIn(email);
   await expect(other.button('Baby blanket, row 42')).toBeVisible();
+});
+
+test('signing out ends the request to sign in again', async ({ app, other, page, complaints }) => {
+  complaints.expectFailedRequests();
+  await app.seed({ row: 40 });
+  await pair(app, other);
+  await other.tab('Settings').click();
+  await other.press('Delete account', 'Delete');
+  await app.tab('Settings').click();
+  await expect(app.text('Sign-in expired · 0 pending')).toBeVisible();
+  await app.press('Sign out');
+  await page.reload();
+  await expect(app.text('On this device only')).toBeVisible();
 });
 
 test('signing out or deleting the account keeps this device’s projects', async ({

@@ -173,6 +173,9 @@ describe('a failure', () => {
     await wait(60_000);
     expect(state()).toMatchObject({ standing: 'expired', email: EMAIL, pending: 5 });
     expect([device.row(id), calls]).toEqual([45, []]);
+    await device.restart();
+    await wait(0);
+    expect(state()).toMatchObject({ standing: 'expired', email: EMAIL, pending: 5 });
 
     server.setFault(null);
     await device.signIn(EMAIL);

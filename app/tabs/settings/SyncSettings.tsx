@@ -16,7 +16,7 @@ const STATUS = { idle: 'Up to date', syncing: 'Syncing', offline: 'Offline', err
 
 function statusText({ standing, status, pending }: AccountState): string {
   const shown = status === 'idle' && pending > 0 ? 'syncing' : status;
-  return `${standing === 'expired' ? 'Signed out' : STATUS[shown]} · ${pending} pending`;
+  return `${standing === 'expired' ? 'Sign-in expired' : STATUS[shown]} · ${pending} pending`;
 }
 
 export function SyncSettings(): ReactNode {
@@ -35,35 +35,33 @@ export function SyncSettings(): ReactNode {
     );
   }
 
-  if (state.standing !== 'signedIn') {
-    const hasExpired = state.standing === 'expired';
+  const signInButton = <Button title="Sign in" onPress={signIn} />;
+  if (state.standing === 'signedOut') {
     return (
       <Group title="Sync">
         <Row
-          title={hasExpired ? statusText(state) : 'On this device only'}
-          detail={
-            hasExpired
-              ? `Your work is safe. Sign in again as ${state.email}.`
-              : 'Keep your place on every device.'
-          }
+          title="On this device only"
+          detail="Keep your place on every device."
           icon="cloud"
           hue={hues.teal}
         >
-          <Button title="Sign in" onPress={signIn} />
+          {signInButton}
         </Row>
       </Group>
     );
   }
 
+  const hasExpired = state.standing === 'expired';
+  const lastSynced = syncedAgo ? `Last synced ${syncedAgo}` : 'Not synced yet';
   return (
     <Group title="Sync">
       <Row
         title={statusText(state)}
-        detail={syncedAgo ? `Last synced ${syncedAgo}` : 'Not synced yet'}
+        detail={hasExpired ? 'Your work is safe on this device.' : lastSynced}
         icon="cloud"
         hue={hues.teal}
       >
-        <Button title="Sync now" look="link" onPress={account.syncNow} />
+        {hasExpired ? signInButton : <Button title="Sync now" look="link" onPress={account.syncNow} />}
       </Row>
       {state.rejected.map(({ record, reason }) => (
         <Row
@@ -77,13 +75,15 @@ export function SyncSettings(): ReactNode {
       <Row title={state.email ?? ''} icon="user" hue={hues.blue}>
         <Button title="Sign out" look="link" onPress={account.signOut} />
       </Row>
-      <Row
-        title="Delete account"
-        tone="destructive"
-        icon="delete"
-        hue={hues.red}
-        onPress={askToDeleteAccount}
-      />
+      {!hasExpired && (
+        <Row
+          title="Delete account"
+          tone="destructive"
+          icon="delete"
+          hue={hues.red}
+          onPress={askToDeleteAccount}
+        />
+      )}
     </Group>
   );
 }
