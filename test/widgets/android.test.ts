@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { readFileSync } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
 
@@ -152,4 +153,14 @@ test('a snapshot that cannot be stored is drawn, reported, and stored the next t
   expect(draws.map(({ light }) => texts(light)[2])).toEqual(['Row 45', 'Row 45']);
   await widgets.show(blanket);
   expect(JSON.parse(disk.get('widget-snapshot')!)).toEqual(blanket);
+});
+
+test('the installed library carries the patch that hides its pictures and keeps them upright', () => {
+  const java = (name: string) =>
+    readFileSync(
+      `node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget/${name}.java`,
+      'utf8',
+    );
+  expect(java('RNWidget')).toContain('"_" + secret + ".png"');
+  expect(java('RNWidgetUtil').match(/isPortrait = isHomeScreenPortrait/g)).toHaveLength(2);
 });
