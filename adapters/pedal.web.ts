@@ -43,11 +43,8 @@ export const usePedal: UsePedal = (active, onPedal) => {
 
     addEventListener('keydown', onKey, options);
     addEventListener('keyup', onKey, options);
-    addEventListener(
-      'click',
-      () => touched && setTimeout(() => listening.signal.aborted || releaseTouched()),
-      options,
-    );
+    // This follows React's own listener, so a control that has opened a sheet keeps its focus to come back to.
+    document.getElementById('root')?.addEventListener('click', releaseTouched, { signal: listening.signal });
     return () => listening.abort();
   }, [active, onPedal]);
 };

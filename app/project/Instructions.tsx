@@ -62,6 +62,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: 0,
     width: '100%',
+    // The number of lines follows a change of room a frame late.
+    overflow: 'hidden',
     justifyContent: 'center',
     paddingHorizontal: 4,
     borderRadius: RADIUS.well,

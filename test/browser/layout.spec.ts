@@ -20,7 +20,8 @@ function layoutFaults() {
     if (Math.round(Math.min(width, height)) < 44) fault(control, `is ${width} by ${height}`);
     if (left < 0 || right > innerWidth) fault(control, 'runs off the side');
     const hit = document.elementFromPoint(left + width / 2, y + height / 2);
-    if (!control.contains(hit) && !control.matches(':disabled')) fault(control, 'cannot be reached');
+    if (!control.contains(hit) && !control.matches(':disabled'))
+      fault(control, `is under ${hit?.outerHTML.slice(0, 200)}`);
   }
 
   // Names and instructions may end in an ellipsis. Every other text has to fit whole.
