@@ -13,8 +13,6 @@ async function expectNoViolation(page: Page, place: string) {
     // Loading axe takes longer than running it, so each page loads it once.
     const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
     const axe = new AxeBuilder({ page, axeSource }).setLegacyMode().options({ resultTypes: ['violations'] });
-    // Only colours differ between the two.
-    if (colorScheme === 'dark') axe.withRules('color-contrast');
     const { violations } = await axe.analyze();
     const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
     expect.soft(found, `${place}, ${colorScheme}`).toEqual([]);

@@ -87,3 +87,24 @@ test('the big button says when it last counted, and History how', async ({ app, 
     /−1 Row.*Tap · UndoneRow 1\+1 Row.*Key or pedalRow 2\+1 Row\d+:\d\d:\d\d.*TapRow 1$/,
   );
 });
+
+test('a tap renders only the figures that changed', async ({ app, page }) => {
+  await app.open({ row: 41, targetRows: 120, repeat: FOUR_BY_EIGHT, steps: [['Dc in each st.', 1, 120]] });
+  await app.tap(4);
+  await expect(page.getByRole('main').getByRole('status')).toContainText('Row 45 done');
+
+  // React keeps each element's props on it, and they are a new object after any render of that element.
+  const rendered = await app.bigButton.evaluate(async (button: HTMLElement) => {
+    const key = Object.keys(button).find((name) => name.startsWith('__reactProps'))!;
+    const elements = () => [...document.querySelectorAll('#root *')];
+    const before = new Map(elements().map((element) => [element, Reflect.get(element, key)]));
+    button.click();
+    await Promise.resolve();
+    return elements()
+      .filter((element) => before.get(element) !== Reflect.get(element, key))
+      .map((element) => element.ariaLabel ?? element.textContent);
+  });
+  expect(new Set(rendered.filter(Boolean))).toEqual(
+    new Set(['2 of 4', ' of 4', 'Row 46 of 120 · 38%', 'Add one row, currently 46']),
+  );
+});
