@@ -88,7 +88,7 @@ export function driveApp(page: Page, server: TestServer) {
 
     /** Waits for the microphone to be open, as it is shut during a reply. */
     async say(phrase: string, { confidence = 0.9, isFinal = true } = {}) {
-      await page.waitForFunction(() => device.listening);
+      await page.waitForFunction(() => device.isReady);
       await page.evaluate((heard) => device.hear(...heard), [phrase, confidence, isFinal] as const);
     },
     /** Polls what the fake hardware has seen. */

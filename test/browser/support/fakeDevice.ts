@@ -6,6 +6,8 @@ export interface FakeDevice {
   wakeLocks: number;
   /** The language that the microphone is open for. */
   listening: string | null;
+  /** A recognizer gives no result before it has said that it started. */
+  isReady: boolean;
   hear(transcript: string, confidence: number, isFinal: boolean): void;
   fail(error: string): void;
   finishDownload(): void;
@@ -27,6 +29,9 @@ export function installFakeDevice() {
     get listening() {
       return running?.lang ?? null;
     },
+    get isReady() {
+      return running?.hasStarted ?? false;
+    },
     hear: (transcript, confidence, isFinal) =>
       running!.onresult({ resultIndex: 0, results: [{ isFinal, 0: { transcript, confidence } }] }),
     fail(error) {
@@ -39,6 +44,7 @@ export function installFakeDevice() {
   class Recognition {
     lang = '';
     processLocally = false;
+    hasStarted = false;
     onstart = () => {};
     onend = () => {};
     onerror = (_event: object) => {};
@@ -55,7 +61,10 @@ export function installFakeDevice() {
     start() {
       if (!this.processLocally) console.error('Audio would leave the device.');
       running = this;
-      setTimeout(() => this.onstart());
+      setTimeout(() => {
+        this.hasStarted = true;
+        this.onstart();
+      });
     }
     stop() {
       this.abort();
