@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-import { numbered } from './support/projects';
+import { COASTERS, LONG_LISTS, numbered } from './support/projects';
 import { expect, test } from './support/test';
 
 async function scroll(from: Locator, to: Locator) {
@@ -12,11 +12,7 @@ async function scroll(from: Locator, to: Locator) {
 }
 
 test('500 steps, 200 markers and 100 counters each open and scroll to their end', async ({ app }) => {
-  await app.open({
-    steps: numbered(500, (row) => [`Step ${row}`, row]),
-    markers: numbered(200, (row) => ({ label: `Marker ${row}`, row })),
-    counters: numbered(100, (number) => `Counter ${number}`),
-  });
+  await app.open(LONG_LISTS);
   for (const [list, first, last] of [
     ['Steps', 'Edit Row 1: Step 1', 'Edit Row 500: Step 500'],
     ['Markers', 'Edit Marker 1: Row 1', 'Edit Marker 200: Row 200'],
@@ -36,7 +32,7 @@ test('a long pattern opens at the step in hand', async ({ app }) => {
 });
 
 test('500 projects scroll to the last, which opens, and Back returns to Today', async ({ app, page }) => {
-  await app.seed(...numbered(500, (row) => ({ name: `Coaster ${row}`, row })));
+  await app.seed(...COASTERS);
   await page.goto('/');
   await scroll(app.card('Coaster 500'), page.getByLabel('Coaster 1, row 1'));
   await app.card('Coaster 1').click();

@@ -1,8 +1,5 @@
-import { createMemoryServer } from '@/dev/sync/memoryServer';
-
-import { openDevice } from '../../support/device';
 import type { App } from './app';
-import { addProject, type Plan } from './projects';
+import { deviceWithConflicts, type Plan } from './projects';
 import { fillStorage } from './storage';
 import { expect } from './test';
 
@@ -112,22 +109,7 @@ const banners: Tour = async (app, look, project) => {
 };
 
 const conflicts: Tour = async (app, look, project) => {
-  const server = createMemoryServer();
-  const [phone, tablet] = [await openDevice({ server }), await openDevice({ server })];
-  const [counted, edited] = [addProject(phone, project), addProject(phone, project)];
-  for (const [index, each] of [phone, tablet].entries()) {
-    await each.signIn('both@example.com');
-    await each.account.syncNow();
-    each.setOnline(false);
-    each.tap(counted, 2 + index);
-    each.projects.edit(edited, { notes: `${4 + index} mm hook` });
-  }
-  for (const each of [phone, tablet]) {
-    each.setOnline(true);
-    await expect.poll(each.pending).toBe(0);
-    await each.account.syncNow();
-    await each.account.signOut();
-  }
+  const { device: tablet, counted, edited } = await deviceWithConflicts(project);
   await app.load(tablet);
   await app.page.goto(`/project/${counted}`);
   await expect(app.banner).toContainText('Counted on two devices');
