@@ -7,6 +7,9 @@ import type { CountSurfaceProps } from './CountSurface';
 /** A browser sends the click that belongs to a touch within this long of its release. */
 const CLICK_LAG_MS = 500;
 
+/** The pressed look outlasts the release, so that the quickest tap shows and its frame has only the count to draw. */
+const AFTERGLOW_MS = 50;
+
 const SURFACE: CSSProperties = {
   display: 'flex',
   flex: 1,
@@ -26,18 +29,22 @@ const SURFACE: CSSProperties = {
 export function CountSurface({ label, hint, disabled, onCount, children }: CountSurfaceProps): ReactNode {
   const [contact] = useState(followContact);
   const releasedAt = useRef(-Infinity);
+  const afterglow = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   function begin(event: PointerEvent<HTMLElement>): void {
     if (disabled || event.button !== 0) return;
     // Spares the tap the mouse events that a browser would send after it.
     event.preventDefault();
     contact.land(event.pointerId, event);
+    clearTimeout(afterglow.current);
     event.currentTarget.style.opacity = '0.82';
   }
 
   function end(event: PointerEvent<HTMLElement>): void {
     releasedAt.current = event.timeStamp;
-    event.currentTarget.style.opacity = '';
+    const { style } = event.currentTarget;
+    clearTimeout(afterglow.current);
+    afterglow.current = setTimeout(() => (style.opacity = ''), AFTERGLOW_MS);
     if (contact.lift(event.pointerId, event) && event.type === 'pointerup') onCount(true);
   }
 

@@ -1,22 +1,30 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { themed } from '@/helpers/theme';
 
 import { Text } from './Text';
 
+/** Holds a bar and its caption. They come apart so that a count can draw one without the other. */
+export function ProgressLine({ children }: PropsWithChildren): ReactNode {
+  return <View style={useStyles().row}>{children}</View>;
+}
+
 /** The bar is decoration: the caption beside it says the same in words. */
-export function ProgressBar({ percent, caption }: { percent: number | null; caption: string }): ReactNode {
+export function ProgressBar({ percent }: { percent: number | null }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${percent ?? 0}%` }]} />
-      </View>
-      <Text variant="tag" style={styles.caption}>
-        {caption}
-      </Text>
+    <View style={styles.track}>
+      <View style={[styles.fill, { width: `${percent ?? 0}%` }]} />
     </View>
+  );
+}
+
+export function ProgressCaption({ children }: PropsWithChildren): ReactNode {
+  return (
+    <Text variant="tag" style={useStyles().caption}>
+      {children}
+    </Text>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
+import { SMOOTH_SCROLLING } from '@/constants/lists';
 import { GUTTER } from '@/constants/sizes';
 
 import { Card } from './Card';
@@ -9,7 +10,9 @@ export const LIST_GAP = 8;
 
 /** A list in a sheet. It draws only the rows near the screen, so its length does not slow it. */
 export function SheetList<T>(props: FlatListProps<T> & { ref?: Ref<FlatList<T>> }): ReactNode {
-  return <FlatList initialNumToRender={14} windowSize={7} contentContainerStyle={styles.list} {...props} />;
+  return (
+    <FlatList initialNumToRender={14} {...SMOOTH_SCROLLING} contentContainerStyle={styles.list} {...props} />
+  );
 }
 
 export function ListCard({ children }: PropsWithChildren): ReactNode {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { ProgressBar } from '@/components/ProgressBar';
+import { ProgressBar, ProgressCaption, ProgressLine } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { RADIUS, TOUCH } from '@/constants/sizes';
 import { countOf, valueOf } from '@/core/chain';
@@ -85,14 +85,17 @@ function Tiles(): ReactNode {
   );
 }
 
-function Progress(): ReactNode {
-  const bar = useWork((work) => {
+function Bar(): ReactNode {
+  return <ProgressBar percent={useWork(percentOf)} />;
+}
+
+function Caption(): ReactNode {
+  const caption = useWork((work) => {
     const { targetRows } = work.project;
-    const percent = percentOf(work);
     const row = targetRows ? `Row ${rowOf(work)} of ${targetRows}` : `Row ${rowOf(work)}`;
-    return { percent, caption: `${row} · ${percentText(percent)}` };
+    return `${row} · ${percentText(percentOf(work))}`;
   });
-  return <ProgressBar {...bar} />;
+  return <ProgressCaption>{caption}</ProgressCaption>;
 }
 
 function Pieces(): ReactNode {
@@ -118,7 +121,10 @@ export function Figures({ compact }: { compact: boolean }): ReactNode {
   return (
     <Card radius={RADIUS.today} style={compact ? styles.compactCard : styles.card}>
       <Tiles />
-      <Progress />
+      <ProgressLine>
+        <Bar />
+        <Caption />
+      </ProgressLine>
       {useWork(({ project }) => project.piecesTarget !== null) && <Pieces />}
     </Card>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RoundButton } from '@/components/RoundButton';
@@ -27,7 +27,7 @@ function ruleText(work: Work, id: string): string {
   return restartsWithRow(work.counts, id) ? 'Starts again each row' : '';
 }
 
-function CounterRow({ id, name }: Counter): ReactNode {
+const CounterRow = memo(function CounterRow({ id, name }: Counter): ReactNode {
   const { prompts, feel } = useApp();
   const { pick, pickedId, move } = useSitting();
   const { colors, largeText } = useTheme();
@@ -78,7 +78,7 @@ function CounterRow({ id, name }: Counter): ReactNode {
       )}
     </ListCard>
   );
-}
+});
 
 export function CountersSheet(): ReactNode {
   return (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Press } from '@/components/Press';
-import { ProgressBar } from '@/components/ProgressBar';
+import { ProgressBar, ProgressCaption, ProgressLine } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { RADIUS } from '@/constants/sizes';
 import type { Glance } from '@/core/glance';
@@ -41,7 +41,10 @@ export const ProjectCard = memo(function ProjectCard({ projectId, look }: Props)
     >
       <Card radius={isToday ? RADIUS.today : RADIUS.card} style={styles.card}>
         {isToday ? <TodayFigures {...glance} /> : <Figures {...glance} />}
-        <ProgressBar percent={percent} caption={percentText(percent)} />
+        <ProgressLine>
+          <ProgressBar percent={percent} />
+          <ProgressCaption>{percentText(percent)}</ProgressCaption>
+        </ProgressLine>
         {look !== 'brief' && instruction !== '' && (
           <View style={styles.well}>
             <Text variant={isToday ? 'body' : 'detail'} numberOfLines={2}>
