@@ -4,7 +4,7 @@ import { COUNTING_KEYS, PRESS_KEYS } from '@/constants/keys';
 import type { UsePedal } from '@/core/ports/device';
 
 const CONTROL = ':is(button, input, select, [role=tab])';
-const TOUCHABLE = '#root :is(button:not([data-counts]), [role=tab])';
+const TOUCHABLE = '#root :is(button, [role=tab])';
 
 // A touched control keeps focus, or gets it back from its sheet. A pedal that sends Enter must not press it.
 let touched: HTMLElement | null = null;
@@ -21,7 +21,7 @@ for (const end of ['pointerup', 'pointercancel']) addEventListener(end, () => (i
 addEventListener('keydown', ({ key }) => key === 'Tab' && (touched = null), true);
 
 function isForAnotherControl(key: string): boolean {
-  const focused = document.querySelector(`${CONTROL}:focus:not([data-counts], :disabled)`);
+  const focused = document.querySelector(`${CONTROL}:focus:not(:disabled)`);
   return PRESS_KEYS.includes(key) && focused !== null && focused !== touched;
 }
 

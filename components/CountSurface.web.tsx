@@ -14,10 +14,7 @@ const SURFACE: CSSProperties = {
   display: 'flex',
   flex: 1,
   minWidth: 0,
-  padding: 0,
-  border: 0,
   borderRadius: 30,
-  background: 'none',
   cursor: 'pointer',
   touchAction: 'none',
   userSelect: 'none',
@@ -25,7 +22,10 @@ const SURFACE: CSSProperties = {
   willChange: 'opacity',
 };
 
-/** Follows the pointer itself, because a phone's browser sends no click after a slow press. */
+/**
+ * Follows the pointer itself, because a phone's browser sends no click after a slow press. Its keys are the
+ * pedal's. It is no `button`, which a browser would style afresh in the frame of each count.
+ */
 export function CountSurface({ label, hint, disabled, onCount, children }: CountSurfaceProps): ReactNode {
   const [contact] = useState(followContact);
   const releasedAt = useRef(-Infinity);
@@ -49,12 +49,12 @@ export function CountSurface({ label, hint, disabled, onCount, children }: Count
   }
 
   return (
-    <button
-      type="button"
-      data-counts
+    <div
+      role="button"
+      tabIndex={disabled ? -1 : 0}
       aria-label={label}
       aria-description={hint}
-      disabled={disabled}
+      aria-disabled={disabled}
       style={SURFACE}
       onPointerDown={begin}
       onPointerUp={end}
@@ -63,10 +63,10 @@ export function CountSurface({ label, hint, disabled, onCount, children }: Count
       onContextMenu={(event) => event.preventDefault()}
       // A click with no touch before it comes from a screen reader.
       onClick={({ detail, timeStamp }) =>
-        (detail === 0 || timeStamp - releasedAt.current > CLICK_LAG_MS) && onCount(false)
+        !disabled && (detail === 0 || timeStamp - releasedAt.current > CLICK_LAG_MS) && onCount(false)
       }
     >
       {children}
-    </button>
+    </div>
   );
 }

@@ -14,7 +14,9 @@ function layoutFaults() {
   const fault = (element: Element, what: string) =>
     faults.push(`${(element.ariaLabel ?? element.textContent).slice(0, 40)} ${what}`);
 
-  for (const control of shown('button, input, textarea, select, [role=switch], [role=tab], [role=radio]')) {
+  for (const control of shown(
+    'button, input, textarea, select, [role=button], [role=switch], [role=tab], [role=radio]',
+  )) {
     control.scrollIntoView({ block: 'center' });
     const { left, right, top: y, width, height } = control.getBoundingClientRect();
     if (Math.round(Math.min(width, height)) < 44) fault(control, `is ${width} by ${height}`);
@@ -31,7 +33,7 @@ function layoutFaults() {
     range.selectNodeContents(text);
     const ink = range.getBoundingClientRect();
     const line = text.getBoundingClientRect();
-    const room = text.closest('button')?.getBoundingClientRect() ?? line;
+    const room = text.closest('button, [role=button]')?.getBoundingClientRect() ?? line;
     const spill = [
       room.left - ink.left,
       ink.right - room.right,
