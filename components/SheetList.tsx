@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
-import { SMOOTH_SCROLLING } from '@/constants/lists';
 import { GUTTER } from '@/constants/sizes';
 
 import { Card } from './Card';
@@ -10,9 +9,7 @@ export const LIST_GAP = 8;
 
 /** A list in a sheet. It draws only the rows near the screen, so its length does not slow it. */
 export function SheetList<T>(props: FlatListProps<T> & { ref?: Ref<FlatList<T>> }): ReactNode {
-  return (
-    <FlatList initialNumToRender={14} {...SMOOTH_SCROLLING} contentContainerStyle={styles.list} {...props} />
-  );
+  return <FlatList initialNumToRender={14} windowSize={7} contentContainerStyle={styles.list} {...props} />;
 }
 
 export function ListCard({ children }: PropsWithChildren): ReactNode {

@@ -25,6 +25,14 @@ test('500 steps, 200 markers and 100 counters each open and scroll to their end'
   }
 });
 
+test('a jump to the end of a long pattern fills a tall screen', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1024, height: 1366 });
+  await app.open(LONG_LISTS);
+  await app.press('Steps');
+  await scroll(app.button('Edit Row 1: Step 1'), page.getByLabel('Edit Row 500: Step 500'));
+  await expect(app.button('Edit Row 490: Step 490')).toBeInViewport();
+});
+
 test('a long pattern opens at the step in hand', async ({ app }) => {
   await app.open({ row: 300, steps: numbered(500, (row) => [`Step ${row}`, row]) });
   await app.press('Steps');

@@ -4,7 +4,6 @@ import { FlatList, StyleSheet, View, type LayoutChangeEvent } from 'react-native
 
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { SMOOTH_SCROLLING } from '@/constants/lists';
 import { PROJECT_STATUSES } from '@/core/limits';
 import type { Project } from '@/core/records';
 import { useApp } from '@/helpers/appContext';
@@ -70,7 +69,7 @@ export function ProjectList({ inSidebar = false }: { inSidebar?: boolean }): Rea
       keyExtractor={(id) => id}
       renderItem={({ item }) => <ProjectCard projectId={item} look={inSidebar ? 'brief' : 'full'} />}
       initialNumToRender={5}
-      {...SMOOTH_SCROLLING}
+      windowSize={7}
       ListHeaderComponent={header}
       ListEmptyComponent={hasProjects || inSidebar ? none : <NoProjects />}
       contentContainerStyle={usePagePadding()}
