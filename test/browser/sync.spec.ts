@@ -109,7 +109,7 @@ test('signing out ends the request to sign in again', async ({ app, other, page,
   await other.tab('Settings').click();
   await other.press('Delete account', 'Delete');
   await app.tab('Settings').click();
-  await expect(app.text('Sign-in expired · 0 pending')).toBeVisible();
+  await expect(app.text('Not syncing · 0 pending')).toBeVisible();
   await app.press('Sign out');
   await page.reload();
   await expect(app.text('On this device only')).toBeVisible();

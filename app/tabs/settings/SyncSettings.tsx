@@ -16,7 +16,7 @@ const STATUS = { idle: 'Up to date', syncing: 'Syncing', offline: 'Offline', err
 
 function statusText({ standing, status, pending }: AccountState): string {
   const shown = status === 'idle' && pending > 0 ? 'syncing' : status;
-  return `${standing === 'expired' ? 'Sign-in expired' : STATUS[shown]} · ${pending} pending`;
+  return `${standing === 'expired' ? 'Not syncing' : STATUS[shown]} · ${pending} pending`;
 }
 
 export function SyncSettings(): ReactNode {
@@ -57,7 +57,7 @@ export function SyncSettings(): ReactNode {
     <Group title="Sync">
       <Row
         title={statusText(state)}
-        detail={hasExpired ? 'Your work is safe on this device.' : lastSynced}
+        detail={hasExpired ? 'Your work is safe. Sign in again.' : lastSynced}
         icon="cloud"
         hue={hues.teal}
       >
