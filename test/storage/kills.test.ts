@@ -20,7 +20,7 @@ async function killedAtEachKey(
       void act();
       await vi.advanceTimersByTimeAsync(900);
       wasCut = device.storage.isKilled();
-      device.storage.delayMs = 0;
+      Object.assign(device.storage, { delayMs: 0, onWrite() {} });
       device.setOnline(false);
       await device.restart();
     });
@@ -28,16 +28,27 @@ async function killedAtEachKey(
   expect(keys).toBeGreaterThan(2);
 }
 
+/** Acts at a person's pace, and tells each time that the new count has reached storage. */
+async function repeatedly(device: Device, times: number, act: () => unknown, onSaved: () => unknown) {
+  device.storage.onWrite = (key) => void (key.endsWith('/tally') && onSaved());
+  for (let done = 0; done < times; done++) {
+    act();
+    await device.saved();
+  }
+}
+
 test('a kill among taps leaves a row with all its undos, still unsent', () =>
   killedAtEachKey(async (interrupt) => {
     const { a, b, id, meet } = await pairAtRow40(await startStandIn());
     let saved = 40;
-    await interrupt(a, async () => {
-      for (; saved < 65; saved++) {
-        a.tap(id);
-        await a.saved();
-      }
-    });
+    await interrupt(a, () =>
+      repeatedly(
+        a,
+        25,
+        () => a.tap(id),
+        () => saved++,
+      ),
+    );
     expect([a.row(id), undoDepth(a, id), a.pending()]).toEqual([saved, saved, saved - 40]);
     await meet();
     expect([b.row(id), undoDepth(b, id)]).toEqual([saved, saved]);
@@ -66,12 +77,14 @@ test('a kill among undos leaves the rest of them', () =>
     const id = device.newProject();
     let saved = 22;
     device.tap(id, saved);
-    await interrupt(device, async () => {
-      for (; saved > 17; saved--) {
-        device.counting.undo(id);
-        await device.saved();
-      }
-    });
+    await interrupt(device, () =>
+      repeatedly(
+        device,
+        5,
+        () => device.counting.undo(id),
+        () => saved--,
+      ),
+    );
     expect([device.row(id), undoDepth(device, id)]).toEqual([saved, saved]);
   }));
 
