@@ -18,6 +18,16 @@ export function percentText(percent: number | null): string {
   return percent === null ? '—' : `${percent}%`;
 }
 
+/** What a screen reader says of a project's card or widget: "Baby blanket, row 60, 50%". */
+export function projectLabel(
+  name: string,
+  row: number,
+  percent: number | null,
+  detail?: string | null,
+): string {
+  return [name, `row ${row}`, percent !== null && percentText(percent), detail].filter(Boolean).join(', ');
+}
+
 /** "3 of 8", or "3" for a counter with no max. */
 export function countText(count: Count): string {
   return count.max ? `${valueOf(count)} of ${count.max}` : `${valueOf(count)}`;

@@ -1,5 +1,5 @@
 import type { WidgetSnapshot } from '@/core/ports/widgets';
-import { percentText } from '@/core/progress';
+import { percentText, projectLabel } from '@/core/progress';
 
 export interface ProjectContent {
   name: string;
@@ -30,9 +30,7 @@ export function contentOf(snapshot: WidgetSnapshot | null): WidgetContent {
   const count = String(row);
   return {
     url: `hookrow://project/${encodeURIComponent(projectId)}`,
-    label: [name, `row ${count}`, percent !== null && percentText(percent), detail]
-      .filter(Boolean)
-      .join(', '),
+    label: projectLabel(name, row, percent, detail),
     project: {
       name,
       count,

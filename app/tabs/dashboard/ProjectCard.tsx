@@ -8,7 +8,7 @@ import { ProgressBar, ProgressCaption, ProgressLine } from '@/components/Progres
 import { Text } from '@/components/Text';
 import { RADIUS } from '@/constants/sizes';
 import type { Glance } from '@/core/glance';
-import { percentText } from '@/core/progress';
+import { percentText, projectLabel } from '@/core/progress';
 import { useApp } from '@/helpers/appContext';
 import { themed } from '@/helpers/theme';
 import { useTimeAgo } from '@/helpers/useTimeAgo';
@@ -29,12 +29,9 @@ export const ProjectCard = memo(function ProjectCard({ projectId, look }: Props)
 
   const { name, row, percent, pieces, instruction } = glance;
   const isToday = look === 'today';
-  const label = [name, `row ${row}`, percent !== null && percentText(percent), pieces]
-    .filter(Boolean)
-    .join(', ');
   return (
     <Press
-      label={label}
+      label={projectLabel(name, row, percent, pieces)}
       accessibilityHint={instruction}
       style={isToday ? styles.today : styles.listed}
       onPress={() => go.project(projectId)}
